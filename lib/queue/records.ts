@@ -1,0 +1,44 @@
+import { z } from "zod";
+
+import { countSchema, idSchema, imageNameSchema, instantSchema } from "@/lib/storage/fields";
+
+export const ASPECTS = ["1:1", "4:5", "3:4", "1.91:1"] as const;
+
+const postPhotoSchema = z.object({
+  aspect: z.enum(ASPECTS),
+  /** The cropped region, in pixels of the source image. */
+  crop: z.object({ x: countSchema, y: countSchema, width: countSchema, height: countSchema }),
+  sourceSize: z.object({ width: countSchema, height: countSchema }),
+  /** The downscaled original, from which every later crop starts. */
+  sourceName: imageNameSchema,
+  /** The cropped JPEG that Post Now shares. */
+  imageName: imageNameSchema,
+  thumbnailName: imageNameSchema,
+});
+
+const queuedPostSchema = z.object({
+  id: idSchema,
+  profileId: idSchema,
+  photo: postPhotoSchema,
+  caption: z.string(),
+  scheduledAt: instantSchema,
+  status: z.enum(["scheduled", "due", "posted"]),
+  snoozeCount: countSchema,
+  updatedAt: instantSchema,
+});
+
+export const queueRecordSchemas = {
+  posts: queuedPostSchema,
+};
+
+export type Aspect = (typeof ASPECTS)[number];
+export type PostPhoto = z.infer<typeof postPhotoSchema>;
+export type QueuedPost = z.infer<typeof queuedPostSchema>;
+
+export function listQueueImages(data: { posts: readonly QueuedPost[] }): string[] {
+  return data.posts.flatMap(({ photo }) => [
+    photo.sourceName,
+    photo.imageName,
+    photo.thumbnailName,
+  ]);
+}
