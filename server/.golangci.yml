@@ -1,0 +1,16 @@
+version: "2"
+
+linters:
+  default: standard
+  enable:
+    - bodyclose
+    - errorlint
+    - misspell
+    - nilerr
+    - revive
+    - sloglint
+    - unconvert
+    - unparam
+  exclusions:
+    presets:
+      - std-error-handling
