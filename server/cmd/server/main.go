@@ -22,6 +22,9 @@ import (
 	"rollcue/server/internal/postgres"
 )
 
+// maxConcurrentRequests bounds memory, SMTP connections and the wait for a database connection.
+const maxConcurrentRequests = 32
+
 func main() {
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -50,12 +53,13 @@ func run(ctx context.Context, environment map[string]string, logger *slog.Logger
 		return err
 	}
 	router := httpapi.NewRouter(httpapi.Options{
-		Service:             service,
-		Database:            store,
-		Logger:              logger,
-		TrustedProxies:      settings.TrustedProxyCIDRs,
-		CORSOrigins:         settings.CORSOrigins,
-		IPRequestsPerMinute: settings.IPRequestsPerMinute,
+		Service:               service,
+		Database:              store,
+		Logger:                logger,
+		TrustedProxies:        settings.TrustedProxyCIDRs,
+		CORSOrigins:           settings.CORSOrigins,
+		IPRequestsPerMinute:   settings.IPRequestsPerMinute,
+		MaxConcurrentRequests: maxConcurrentRequests,
 	})
 
 	listener, err := net.Listen("tcp", settings.HTTPAddress)

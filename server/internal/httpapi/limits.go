@@ -13,14 +13,8 @@ import (
 	"rollcue/server/internal/auth"
 )
 
-const (
-	// MaxConcurrentRequests applies separately to each operation that hashes, so that a stalled
-	// mail server does not block verification.
-	MaxConcurrentRequests = 32
-
-	// ipv6ClientBits is the prefix length of the network that one IPv6 client typically controls.
-	ipv6ClientBits = 64
-)
+// ipv6ClientBits is the prefix length of the network that one IPv6 client typically controls.
+const ipv6ClientBits = 64
 
 // newIPExtractor reads X-Forwarded-For only from trustedProxies. By default Echo would also
 // trust loopback, link-local and private addresses.
@@ -70,12 +64,13 @@ func getClientKey(clientIP string) string {
 	return netip.PrefixFrom(address, ipv6ClientBits).Masked().String()
 }
 
-// newConcurrencyLimiter rejects requests beyond MaxConcurrentRequests instead of queueing them.
-// It runs after the body is read, so a slow upload does not count.
-func newConcurrencyLimiter() StrictMiddlewareFunc {
+// newConcurrencyLimiter rejects requests beyond maxRequests instead of queueing them. Each operation
+// that hashes has its own count, so a stalled mail server does not block verification. The limiter
+// runs after the body is read, so a slow upload does not count.
+func newConcurrencyLimiter(maxRequests int) StrictMiddlewareFunc {
 	semaphores := map[string]*semaphore.Weighted{
-		"RequestCode": semaphore.NewWeighted(MaxConcurrentRequests),
-		"VerifyCode":  semaphore.NewWeighted(MaxConcurrentRequests),
+		"RequestCode": semaphore.NewWeighted(int64(maxRequests)),
+		"VerifyCode":  semaphore.NewWeighted(int64(maxRequests)),
 	}
 	return func(next StrictHandlerFunc, operationID string) StrictHandlerFunc {
 		inFlight, isLimited := semaphores[operationID]
@@ -84,7 +79,7 @@ func newConcurrencyLimiter() StrictMiddlewareFunc {
 		}
 		return func(c *echo.Context, request any) (any, error) {
 			if !inFlight.TryAcquire(1) {
-				return nil, fmt.Errorf("%w: %d requests in flight", auth.ErrUnavailable, MaxConcurrentRequests)
+				return nil, fmt.Errorf("%w: %d requests in flight", auth.ErrUnavailable, maxRequests)
 			}
 			defer inFlight.Release(1)
 			return next(c, request)

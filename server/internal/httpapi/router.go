@@ -30,12 +30,13 @@ type Pinger interface {
 
 // Options are the dependencies and settings of the API.
 type Options struct {
-	Service             *auth.Service
-	Database            Pinger
-	Logger              *slog.Logger
-	TrustedProxies      []netip.Prefix
-	CORSOrigins         []string
-	IPRequestsPerMinute int
+	Service               *auth.Service
+	Database              Pinger
+	Logger                *slog.Logger
+	TrustedProxies        []netip.Prefix
+	CORSOrigins           []string
+	IPRequestsPerMinute   int
+	MaxConcurrentRequests int
 }
 
 // NewRouter returns the handler for all routes.
@@ -55,7 +56,7 @@ func NewRouter(options Options) http.Handler {
 	limitIP := newIPLimiter(options.IPRequestsPerMinute)
 	requireSession := newSessionGuard(options.Service)
 	operations := &handlers{service: options.Service, database: options.Database}
-	server := NewStrictHandler(operations, []StrictMiddlewareFunc{newConcurrencyLimiter()})
+	server := NewStrictHandler(operations, []StrictMiddlewareFunc{newConcurrencyLimiter(options.MaxConcurrentRequests)})
 	// The generated code does not enforce the security requirements of openapi.yaml.
 	RegisterHandlersWithOptions(router, server, RegisterHandlersOptions{
 		OperationMiddlewares: map[string][]echo.MiddlewareFunc{
