@@ -1,10 +1,12 @@
 package postgres_test
 
 import (
+	"context"
 	"sync"
 	"testing"
 	"time"
 
+	"github.com/pressly/goose/v3/lock"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm/logger"
@@ -30,6 +32,18 @@ func TestConcurrentOpensMigrateOnce(t *testing.T) {
 	group.Wait()
 
 	assert.Equal(t, 1, database.CountRows("goose_db_version WHERE version_id = 1"))
+}
+
+func TestOpenWaitsForMigrationLock(t *testing.T) {
+	database := testsupport.NewDatabase(t)
+	database.Exec("SELECT pg_advisory_lock($1)", lock.DefaultLockID) // held until the test's pool closes
+	ctx, cancel := context.WithTimeout(t.Context(), time.Second)
+	defer cancel()
+
+	_, err := postgres.Open(ctx, database.URL)
+
+	assert.Error(t, err)
+	assert.Zero(t, database.CountRows("pg_tables WHERE schemaname = current_schema() AND tablename = 'owners'"))
 }
 
 func TestFailedRedemptionLeavesCodeActive(t *testing.T) {
