@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
 const SHIPPED_FILES = ["index.ts", "app/**", "components/**", "lib/**"];
-const SOURCE_FILES = ["**/*.ts", "**/*.tsx"];
+const SOURCE_FILES = ["**/*.ts", "**/*.mts", "**/*.tsx"];
 
 module.exports = defineConfig([
   globalIgnores(["dist", "test-results", "**/.expo", "lib/api/schema.gen.ts"]),

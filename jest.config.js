@@ -2,7 +2,6 @@
 process.env.TZ = "America/New_York";
 
 const ES_MODULE_PACKAGES = [
-  "@formatjs",
   "@shopify/flash-list",
   "dom-serializer",
   "domelementtype",

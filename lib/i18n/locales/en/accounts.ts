@@ -1,4 +1,58 @@
 export const accounts = {
+  usage: "{{used}} of {{limit}} profiles",
+  active: "Active",
+  followers: "Followers",
+  following: "Following",
+  importedOn: "Imported {{date}}",
+  neverImported: "No data yet",
+  import: "Import",
+  importLabel: "Import data for @{{handle}}",
+  editLabel: "Edit @{{handle}}",
+  editTitle: "Edit account",
+  switcherLabel: "Active profile",
+  footnote: "Tap a profile to switch to it. This doesn’t switch the account inside Instagram.",
+  empty: {
+    title: "No accounts yet.",
+    message: "Add your first profile.",
+    action: "Add a profile",
+  },
+  add: {
+    title: "Add account",
+    introduction: "Which Instagram profile do you run? No password needed, only its handle.",
+    submit: "Continue",
+  },
+  form: {
+    handle: "Handle",
+    handlePlaceholder: "your.handle",
+    handleHint: "You can also paste a link to the profile.",
+    label: "Label (optional)",
+    labelPlaceholder: "Shop",
+    color: "Color",
+    colorHint: "Rollcue takes on this color while the profile is active.",
+  },
+  colors: {
+    violet: "Violet",
+    sky: "Sky blue",
+    orange: "Orange",
+    emerald: "Green",
+    pink: "Pink",
+    amber: "Yellow",
+    indigo: "Indigo",
+    lime: "Lime",
+    rose: "Red",
+    teal: "Teal",
+  },
+  remove: {
+    action: "Remove",
+    title: "Remove @{{handle}}?",
+    message:
+      "This deletes its lists and post history from this phone. It has no queued posts. Your Instagram account isn’t affected.",
+    messageWithPosts_one:
+      "This deletes its lists, its post history and {{count, number}} queued post from this phone. Your Instagram account isn’t affected.",
+    messageWithPosts_other:
+      "This deletes its lists, its post history and {{count, number}} queued posts from this phone. Your Instagram account isn’t affected.",
+    confirm: "Remove account",
+  },
   errors: {
     handleRequired: "Enter the profile’s handle.",
     handleTooLong: "A handle has at most {{limit}} characters.",

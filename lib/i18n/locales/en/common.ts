@@ -1,1 +1,35 @@
-export const common = {} as const;
+export const common = {
+  appName: "Rollcue",
+  back: "Back",
+  cancel: "Cancel",
+  clearSearch: "Clear search",
+  close: "Close",
+  delete: "Delete",
+  done: "Done",
+  loading: "Loading",
+  openSystemSettings: "Open settings",
+  save: "Save",
+  tryAgain: "Try again",
+  undo: "Undo",
+  tabs: { accounts: "Accounts", lists: "Lists", queue: "Queue", settings: "Settings" },
+  discard: {
+    title: "Discard your changes?",
+    message: "What you entered here hasn’t been saved.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
+  crash: {
+    title: "Something went wrong",
+    message: "Rollcue ran into a problem. Your profiles and queued photos are safe.",
+  },
+  notFound: {
+    title: "Nothing here",
+    message: "This page doesn’t exist, or what it showed was deleted.",
+    action: "Back to Rollcue",
+  },
+  errors: {
+    storageWrite: "Couldn’t save. Free up storage on your phone and try again.",
+    storageRead: "Some saved data couldn’t be read. Nothing was changed.",
+    unexpected: "Something went wrong. Please try again.",
+  },
+} as const;

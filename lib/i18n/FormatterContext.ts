@@ -1,0 +1,13 @@
+import { createContext, use } from "react";
+
+import type { Formatter } from "./formatter";
+
+export const FormatterContext = createContext<Formatter | null>(null);
+
+export function useFormatter(): Formatter {
+  const formatter = use(FormatterContext);
+  if (formatter === null) {
+    throw new Error("useFormatter was called outside a FormatterContext provider");
+  }
+  return formatter;
+}
