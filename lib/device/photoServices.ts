@@ -1,0 +1,5 @@
+import type { PhotoServices } from "@/lib/services/photoServices";
+
+export function createPhotoServices(): PhotoServices {
+  return {};
+}

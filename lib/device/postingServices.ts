@@ -1,0 +1,5 @@
+import type { PostingServices } from "@/lib/services/postingServices";
+
+export function createPostingServices(): PostingServices {
+  return {};
+}
