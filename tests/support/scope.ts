@@ -2,6 +2,7 @@ import { createFakeServices, type FakeServices } from "@/dev/fakes/services";
 import { addProfile } from "@/lib/profiles/profileCommands";
 import { getUnusedAccent } from "@/lib/profiles/profileRules";
 import type { OwnerScope } from "@/lib/storage/ownerScope";
+import { readOwnerState } from "@/lib/storage/ownerState";
 import { openOwnerStore } from "@/lib/storage/ownerStore";
 
 export interface TestScope extends OwnerScope {
@@ -39,4 +40,9 @@ export function fillDisk(services: FakeServices) {
       throw new Error(`ENOSPC: cannot write "${key}"`);
     }
   };
+}
+
+/** Reads what is on the disk, without the cleanup that opening a store starts. */
+export async function readStoredData({ services, owner }: TestScope) {
+  return (await readOwnerState(services.keyValueStorage, owner.id)).data;
 }

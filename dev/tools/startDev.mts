@@ -1,0 +1,44 @@
+import { concurrently } from "concurrently";
+import which from "which";
+
+import { getDevPorts } from "../ports";
+import { getInboxCommand, getServerCommand } from "./backend";
+import { createDatabaseIfAbsent, getDatabaseUrl } from "./database";
+
+function exitWithMessage(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+async function startDev(): Promise<void> {
+  const ports = getDevPorts(Number(process.env.PORT ?? 8081));
+  const databaseUrl = getDatabaseUrl();
+
+  if (which.sync("go", { nothrow: true }) === null) {
+    exitWithMessage("Go is not on PATH. Install Go 1.26 or later.");
+  }
+  await createDatabaseIfAbsent(databaseUrl).catch((error: NodeJS.ErrnoException) =>
+    exitWithMessage(
+      `Cannot use PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL.`,
+    ),
+  );
+
+  console.log(`
+  App in a browser   http://localhost:${ports.app}
+  App on a phone     scan the QR code below with Expo Go
+  Sign-in codes      http://localhost:${ports.inbox}
+`);
+
+  const { result } = concurrently(
+    [
+      getInboxCommand(ports),
+      getServerCommand(ports, databaseUrl, ""),
+      // NativeWind resolves its paths from the working directory. Expo needs the terminal for its QR code.
+      { name: "app", command: `expo start --go --port ${ports.app}`, cwd: "dev", raw: true },
+    ],
+    { killOthersOn: ["failure", "success"] },
+  );
+  await result.catch(() => process.exit(1));
+}
+
+void startDev();
