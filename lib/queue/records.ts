@@ -16,14 +16,24 @@ const postPhotoSchema = z.object({
   thumbnailName: imageNameSchema,
 });
 
+/** A post's reminder has the ID of the post, so no notification ID is stored. */
 const queuedPostSchema = z.object({
   id: idSchema,
   profileId: idSchema,
   photo: postPhotoSchema,
   caption: z.string(),
   scheduledAt: instantSchema,
-  status: z.enum(["scheduled", "due", "posted"]),
+  /**
+   * "due" is derived from the clock by `getPostStatus`, so it needs no write that could fail.
+   * A cancelled post is removed together with its images.
+   */
+  status: z.enum(["scheduled", "posted"]),
   snoozeCount: countSchema,
+  postedAt: instantSchema.nullable(),
+  /** Whether the current `photo` was saved to the camera roll. */
+  isInCameraRoll: z.boolean(),
+  /** Set before the share sheet opens, so that "Posted?" survives the end of the process. */
+  isAwaitingConfirmation: z.boolean(),
   updatedAt: instantSchema,
 });
 
