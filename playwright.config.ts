@@ -1,8 +1,8 @@
 import { defineConfig } from "@playwright/test";
-import which from "which";
 
 import { getDevPorts } from "./dev/ports";
 import { getInboxCommand, getServerCommand } from "./dev/tools/backend";
+import { getChromiumPath } from "./dev/tools/chromium";
 import { getDatabaseUrl, withDatabaseName } from "./dev/tools/database";
 
 const ports = getDevPorts(Number(process.env.PORT ?? 8181));
@@ -31,7 +31,7 @@ export default defineConfig({
     timezoneId: "America/New_York",
     contextOptions: { reducedMotion: "reduce" },
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
+    launchOptions: { executablePath: getChromiumPath() },
   },
   projects: [
     { name: "flows", testDir: "tests/e2e/flows" },
