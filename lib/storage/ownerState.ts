@@ -7,6 +7,7 @@ import { type BlobReference, blobReferenceSchema } from "./fields";
 import { getChunkKey, getManifestKey } from "./keys";
 import {
   buildOwnerData,
+  EMPTY_OWNER_DATA,
   type OwnerData,
   RECORD_SCHEMAS,
   TABLE_NAMES,
@@ -23,6 +24,8 @@ export interface OwnerState {
   data: OwnerData;
 }
 
+export const EMPTY_OWNER_STATE: OwnerState = { manifest: {}, data: EMPTY_OWNER_DATA };
+
 const manifestSchema = z.partialRecord(z.enum(TABLE_NAMES), blobReferenceSchema);
 
 async function readTable(
@@ -38,25 +41,45 @@ async function readTable(
   return parseStoredJson(getChunkKey(ownerId, blob.id, 0), text, z.array(RECORD_SCHEMAS[name]));
 }
 
-/** Reads the tables, but none of the blobs that their records reference. */
+/**
+ * Reads the tables, but none of the blobs that their records reference. Tables that have not
+ * changed since `knownState` are reused, and `knownState` itself is returned if none has.
+ */
 export async function readOwnerState(
   storage: KeyValueStorage,
   ownerId: string,
+  knownState = EMPTY_OWNER_STATE,
 ): Promise<OwnerState> {
   const manifest: Manifest =
     (await readVersionedRecord(storage, getManifestKey(ownerId), manifestSchema)) ?? {};
+  const isKnown = (name: TableName): boolean =>
+    manifest[name]?.id === knownState.manifest[name]?.id;
+  if (TABLE_NAMES.every(isKnown)) {
+    return knownState;
+  }
   const tables = await Promise.all(
-    TABLE_NAMES.map((name) => readTable(storage, ownerId, name, manifest[name])),
+    TABLE_NAMES.map((name) =>
+      isKnown(name) ? knownState.data[name] : readTable(storage, ownerId, name, manifest[name]),
+    ),
   );
   return { manifest, data: buildOwnerData((name) => tables[TABLE_NAMES.indexOf(name)] ?? []) };
 }
 
-/** A record that fails its schema would make the next launch fail, so it is never written. */
+/**
+ * A record that fails its schema would make the next launch fail, and a record without its profile
+ * could be neither removed nor backed up. Neither is ever written.
+ */
 function validateNewRecords(name: TableName, previous: OwnerData, next: OwnerData): void {
   const previousRecords = new Set<unknown>(previous[name]);
   for (const record of next[name]) {
-    if (!previousRecords.has(record)) {
-      RECORD_SCHEMAS[name].parse(record);
+    if (previousRecords.has(record)) {
+      continue;
+    }
+    RECORD_SCHEMAS[name].parse(record);
+    if ("profileId" in record && !next.profiles.some(({ id }) => id === record.profileId)) {
+      throw new Error(
+        `A record of table "${name}" has the unknown profileId "${record.profileId}"`,
+      );
     }
   }
 }

@@ -1,10 +1,10 @@
-import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { reportError } from "@/lib/errors/reportError";
 
 import { readBlob } from "./blobs";
 import type { BlobReference } from "./fields";
+import { runExclusively } from "./lock";
 import type { OwnerData } from "./ownerData";
 import { commitOwnerState, type OwnerState, readOwnerState } from "./ownerState";
 import {
@@ -30,6 +30,8 @@ export interface OwnerStore extends Omit<StoreApi<OwnerData>, "setState"> {
   updateOptimistically(change: (data: OwnerData) => OwnerData): Promise<void>;
   readBlob(blob: BlobReference): Promise<string>;
   getImageUri(imageName: string): string;
+  /** Resolves when the earlier updates have finished. Every later update rejects. */
+  close(): Promise<void>;
 }
 
 /** Rejects with a StorageReadError, without any write, when the stored data cannot be read. */
@@ -38,9 +40,22 @@ export async function openOwnerStore(
   ownerId: string,
 ): Promise<OwnerStore> {
   const storage = services.keyValueStorage;
-  let committedState: OwnerState = await readOwnerState(storage, ownerId);
+  let committedState: OwnerState = await runExclusively(storage, () =>
+    readOwnerState(storage, ownerId),
+  );
   const { setState, ...readableStore } = createStore<OwnerData>(() => committedState.data);
-  const runExclusively = pLimit(1);
+  let isClosed = false;
+
+  /** A commit on top of a stale manifest would reference blobs that another store has removed. */
+  async function runOnLatestState(operation: () => Promise<void>): Promise<void> {
+    if (isClosed) {
+      throw new Error(`The store of owner "${ownerId}" is closed`);
+    }
+    await runExclusively(storage, async () => {
+      committedState = await readOwnerState(storage, ownerId, committedState);
+      await operation();
+    });
+  }
 
   /** A failure only wastes disk space until the next launch removes the same resources. */
   async function removeUnreferenced(candidates: Resources): Promise<void> {
@@ -76,15 +91,19 @@ export async function openOwnerStore(
   }
 
   // Removes what an interrupted update left behind. Updates wait for it; the first screen does not.
-  runExclusively(async () =>
+  runOnLatestState(async () =>
     removeUnreferenced(await listStoredResources(services, ownerId)),
   ).catch(reportError);
 
   return {
     ...readableStore,
-    update: (change) => runExclusively(() => applyChange(change, false)),
-    updateOptimistically: (change) => runExclusively(() => applyChange(change, true)),
+    update: (change) => runOnLatestState(() => applyChange(change, false)),
+    updateOptimistically: (change) => runOnLatestState(() => applyChange(change, true)),
     readBlob: (blob) => readBlob(storage, ownerId, blob),
     getImageUri: (imageName) => services.imageFiles.getImageUri(ownerId, imageName),
+    close() {
+      isClosed = true;
+      return runExclusively(storage, async () => {});
+    },
   };
 }

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from "@/lib/services/keyValueStorage";
 
 import { guardWrite, StorageReadError } from "./errors";
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.int().positive(), value: z.unknown() });
 
@@ -33,11 +33,35 @@ export async function readVersionedRecord<Value>(
   return parseStoredJson(key, text, z.object({ value: schema })).value;
 }
 
+/**
+ * Sets or, for a null `text`, removes the value at `key`. After a failure the previous value is
+ * stored again: on iOS, AsyncStorage keeps a rejected change in memory, and its next successful
+ * write would make that change durable.
+ */
+function replaceValue(storage: KeyValueStorage, key: string, text: string | null): Promise<void> {
+  const storeValue = (value: string | null): Promise<void> =>
+    value === null ? storage.removeMany([key]) : storage.setMany([[key, value]]);
+
+  return guardWrite(key, async () => {
+    const [previousText = null] = await storage.getMany([key]);
+    try {
+      await storeValue(text);
+    } catch (error) {
+      // This call can reject for the same reason, but it still resets the value in memory.
+      await storeValue(previousText).catch(() => {});
+      throw error;
+    }
+  });
+}
+
 export function writeVersionedRecord(
   storage: KeyValueStorage,
   key: string,
   value: unknown,
 ): Promise<void> {
-  const text = JSON.stringify({ version: STORAGE_FORMAT_VERSION, value });
-  return guardWrite(key, () => storage.setMany([[key, text]]));
+  return replaceValue(storage, key, JSON.stringify({ version: STORAGE_FORMAT_VERSION, value }));
+}
+
+export function removeVersionedRecord(storage: KeyValueStorage, key: string): Promise<void> {
+  return replaceValue(storage, key, null);
 }

@@ -105,3 +105,57 @@ test.each([
 
   expect(await services.keyValueStorage.getMany([MANIFEST_KEY])).toEqual([text]);
 });
+
+test("a record of an unknown profile is not written", async () => {
+  const scope = await openTestScope();
+  const hashtagSets = [{ id: "set", profileId: "removed", name: "Set", hashtags: ["tag"] }];
+
+  const update = scope.store.update((data) => ({ ...data, hashtagSets }));
+
+  await expect(update).rejects.toThrow('unknown profileId "removed"');
+});
+
+test("a rejected manifest write that the storage applied anyway is rolled back", async () => {
+  const scope = await openTestScope();
+  await addTestProfile(scope, "first");
+  const expected = scope.store.getState();
+  const storage = scope.services.keyValueStorage;
+  const { setMany } = storage;
+  storage.setMany = async (entries) => {
+    await setMany(entries);
+    if (entries[0][0] === MANIFEST_KEY) {
+      throw new Error("Failed to write manifest file");
+    }
+  };
+
+  await expect(addTestProfile(scope, "second")).rejects.toThrow(StorageWriteError);
+
+  expect((await restartScope(scope)).store.getState()).toEqual(expected);
+});
+
+test("two stores of one owner keep each other's updates", async () => {
+  const scope = await openTestScope();
+  const otherScope = await openTestScope(scope.services);
+
+  await Promise.all([addTestProfile(scope, "first"), addTestProfile(otherScope, "second")]);
+
+  const { profiles } = (await restartScope(scope)).store.getState();
+  expect(profiles.map((profile) => profile.handle)).toEqual(["first", "second"]);
+});
+
+test("closing a store waits for the updates that it has accepted", async () => {
+  const scope = await openTestScope();
+  void addTestProfile(scope);
+
+  await scope.store.close();
+
+  expect(scope.store.getState().profiles).toHaveLength(1);
+});
+
+test("a closed store rejects updates", async () => {
+  const scope = await openTestScope();
+
+  await scope.store.close();
+
+  await expect(addTestProfile(scope)).rejects.toThrow("is closed");
+});
