@@ -7,7 +7,9 @@ import type { SharedFile } from "@/dev/fakes/sharing";
 import { createFakeClock } from "@/dev/fakes/system";
 import { getDevUrl } from "@/dev/ports";
 
+import { canvasImageProcessor } from "./canvasImageProcessor";
 import { chooseFiles } from "./chooseFiles";
+import { HtmlDateTimePicker } from "./HtmlDateTimePicker";
 
 export const CLOCK_OFFSET_KEY = "clock/offsetMs";
 
@@ -42,6 +44,10 @@ export async function createBrowserServices(): Promise<FakeServices> {
   services.locale.getLanguageTags = () => [...navigator.languages];
   services.documentPicker.pickFiles = async ({ multiple }) =>
     (await chooseFiles({ multiple })).map(createPickedFile);
+  services.photoPicker.chooseUris = async (maxCount) =>
+    (await chooseFiles({ multiple: maxCount > 1, accept: "image/*" })).map(URL.createObjectURL);
+  services.imageProcessor = canvasImageProcessor;
+  services.DateTimePicker = HtmlDateTimePicker;
   services.sharing.onShare = downloadFile;
   return services;
 }

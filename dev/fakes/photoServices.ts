@@ -1,9 +1,18 @@
 import type { PhotoServices } from "@/lib/services/photoServices";
 
+import { FakeDateTimePicker } from "./DateTimePicker";
 import type { FakeEnvironment } from "./environment";
+import { createFakeImageProcessor } from "./imageProcessor";
+import { createFakePhotoPicker, type FakePhotoPicker } from "./photoPicker";
 
-export type FakePhotoServices = PhotoServices;
+export interface FakePhotoServices extends PhotoServices {
+  photoPicker: FakePhotoPicker;
+}
 
-export function createFakePhotoServices(_environment: FakeEnvironment): FakePhotoServices {
-  return {};
+export function createFakePhotoServices({ disk }: FakeEnvironment): FakePhotoServices {
+  return {
+    photoPicker: createFakePhotoPicker(),
+    imageProcessor: createFakeImageProcessor(disk),
+    DateTimePicker: FakeDateTimePicker,
+  };
 }

@@ -1,5 +1,9 @@
 import type { PhotoServices } from "@/lib/services/photoServices";
 
+import { DateTimePicker } from "./DateTimePicker";
+import { imageProcessor } from "./imageProcessor";
+import { photoPicker } from "./photoPicker";
+
 export function createPhotoServices(): PhotoServices {
-  return {};
+  return { photoPicker, imageProcessor, DateTimePicker };
 }

@@ -1,1 +1,3 @@
-export const editor = {} as const;
+export const editor = {
+  errors: { photoUnreadable: "This photo can’t be read. Choose another one." },
+} as const;
