@@ -31,13 +31,22 @@ export function AccountsScreen(): ReactNode {
       title={t("common.tabs.accounts")}
       subtitle={t("accounts.usage", { used: profiles.length, limit })}
       actions={
-        <IconButton
-          variant="primary"
-          icon="add"
-          label={t("accounts.add.title")}
-          isDisabled={isAtLimit}
-          onPress={openAddAccount}
-        />
+        <>
+          {profiles.some((profile) => profile.lastImportAt !== null) && (
+            <IconButton
+              icon="search"
+              label={t("accounts.searchLabel")}
+              onPress={() => router.navigate("/search")}
+            />
+          )}
+          <IconButton
+            variant="primary"
+            icon="add"
+            label={t("accounts.add.title")}
+            isDisabled={isAtLimit}
+            onPress={openAddAccount}
+          />
+        </>
       }
     />
   );

@@ -1,1 +1,65 @@
-export const accounts = {};
+export const accounts = {
+  usage: "{{used}} von {{limit}} Profilen",
+  searchLabel: "In allen Profilen suchen",
+  active: "Aktiv",
+  followers: "Follower",
+  following: "Gefolgt",
+  importedOn: "Importiert am {{date}}",
+  neverImported: "Noch keine Daten",
+  import: "Importieren",
+  importLabel: "Daten für @{{handle}} importieren",
+  editLabel: "@{{handle}} bearbeiten",
+  editTitle: "Konto bearbeiten",
+  switcherLabel: "Aktives Profil",
+  footnote: "Tippe auf ein Profil, um zu wechseln. Das Konto in Instagram wechselt dabei nicht.",
+  empty: {
+    title: "Noch keine Konten.",
+    message: "Füge dein erstes Profil hinzu.",
+    action: "Profil hinzufügen",
+  },
+  add: {
+    title: "Konto hinzufügen",
+    introduction: "Welches Instagram-Profil führst du? Kein Passwort nötig, nur der Benutzername.",
+    submit: "Weiter",
+  },
+  form: {
+    handle: "Benutzername",
+    handlePlaceholder: "dein.name",
+    handleHint: "Du kannst auch einen Link zum Profil einfügen.",
+    label: "Bezeichnung (optional)",
+    labelPlaceholder: "Shop",
+    color: "Farbe",
+    colorHint: "Rollcue nimmt diese Farbe an, solange das Profil aktiv ist.",
+  },
+  colors: {
+    violet: "Violett",
+    sky: "Himmelblau",
+    orange: "Orange",
+    emerald: "Grün",
+    pink: "Pink",
+    amber: "Gelb",
+    indigo: "Indigo",
+    lime: "Limette",
+    rose: "Rot",
+    teal: "Türkis",
+  },
+  remove: {
+    action: "Entfernen",
+    title: "@{{handle}} entfernen?",
+    message:
+      "Seine Listen und sein Verlauf werden von diesem Handy gelöscht. Es hat keine geplanten Beiträge. Dein Instagram-Konto bleibt unverändert.",
+    messageWithPosts_one:
+      "Seine Listen, sein Verlauf und {{count, number}} geplanter Beitrag werden von diesem Handy gelöscht. Dein Instagram-Konto bleibt unverändert.",
+    messageWithPosts_other:
+      "Seine Listen, sein Verlauf und {{count, number}} geplante Beiträge werden von diesem Handy gelöscht. Dein Instagram-Konto bleibt unverändert.",
+    confirm: "Konto entfernen",
+  },
+  errors: {
+    handleRequired: "Gib den Benutzernamen des Profils ein.",
+    handleTooLong: "Ein Benutzername hat höchstens {{limit}} Zeichen.",
+    handleCharacters: "Verwende nur Buchstaben, Ziffern, Punkte und Unterstriche.",
+    handleDuplicate: "Du hast @{{handle}} schon hinzugefügt.",
+    limitReached:
+      "Du kannst bis zu {{limit}} Profile haben. Entferne eins, um ein weiteres hinzuzufügen.",
+  },
+};

@@ -1,5 +1,6 @@
 export const accounts = {
   usage: "{{used}} of {{limit}} profiles",
+  searchLabel: "Search all profiles",
   active: "Active",
   followers: "Followers",
   following: "Following",

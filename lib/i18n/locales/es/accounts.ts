@@ -1,1 +1,66 @@
-export const accounts = {};
+export const accounts = {
+  usage: "{{used}} de {{limit}} perfiles",
+  searchLabel: "Buscar en todos los perfiles",
+  active: "Activo",
+  followers: "Seguidores",
+  following: "Seguidos",
+  importedOn: "Importado el {{date}}",
+  neverImported: "Aún sin datos",
+  import: "Importar",
+  importLabel: "Importar datos de @{{handle}}",
+  editLabel: "Editar @{{handle}}",
+  editTitle: "Editar cuenta",
+  switcherLabel: "Perfil activo",
+  footnote: "Toca un perfil para cambiar a él. Esto no cambia la cuenta dentro de Instagram.",
+  empty: {
+    title: "Aún no hay cuentas.",
+    message: "Añade tu primer perfil.",
+    action: "Añadir un perfil",
+  },
+  add: {
+    title: "Añadir cuenta",
+    introduction: "¿Qué perfil de Instagram gestionas? Sin contraseña, solo el nombre de usuario.",
+    submit: "Continuar",
+  },
+  form: {
+    handle: "Nombre de usuario",
+    handlePlaceholder: "tu.usuario",
+    handleHint: "También puedes pegar un enlace al perfil.",
+    label: "Etiqueta (opcional)",
+    labelPlaceholder: "Tienda",
+    color: "Color",
+    colorHint: "Rollcue adopta este color mientras el perfil está activo.",
+  },
+  colors: {
+    violet: "Violeta",
+    sky: "Celeste",
+    orange: "Naranja",
+    emerald: "Verde",
+    pink: "Rosa",
+    amber: "Amarillo",
+    indigo: "Índigo",
+    lime: "Lima",
+    rose: "Rojo",
+    teal: "Turquesa",
+  },
+  remove: {
+    action: "Quitar",
+    title: "¿Quitar @{{handle}}?",
+    message:
+      "Se eliminarán de este teléfono sus listas y su historial. No tiene publicaciones en cola. Tu cuenta de Instagram no cambia.",
+    messageWithPosts_one:
+      "Se eliminarán de este teléfono sus listas, su historial y {{count, number}} publicación en cola. Tu cuenta de Instagram no cambia.",
+    messageWithPosts_many:
+      "Se eliminarán de este teléfono sus listas, su historial y {{count, number}} publicaciones en cola. Tu cuenta de Instagram no cambia.",
+    messageWithPosts_other:
+      "Se eliminarán de este teléfono sus listas, su historial y {{count, number}} publicaciones en cola. Tu cuenta de Instagram no cambia.",
+    confirm: "Quitar cuenta",
+  },
+  errors: {
+    handleRequired: "Introduce el nombre de usuario del perfil.",
+    handleTooLong: "Un nombre de usuario tiene como máximo {{limit}} caracteres.",
+    handleCharacters: "Usa solo letras, números, puntos y guiones bajos.",
+    handleDuplicate: "Ya añadiste @{{handle}}.",
+    limitReached: "Puedes tener hasta {{limit}} perfiles. Quita uno para añadir otro.",
+  },
+};

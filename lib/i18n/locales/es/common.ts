@@ -1,1 +1,40 @@
-export const common = {};
+export const common = {
+  appName: "Rollcue",
+  back: "Atrás",
+  cancel: "Cancelar",
+  clearSearch: "Borrar búsqueda",
+  close: "Cerrar",
+  delete: "Eliminar",
+  done: "Listo",
+  loading: "Cargando",
+  openSystemSettings: "Abrir ajustes",
+  save: "Guardar",
+  tryAgain: "Reintentar",
+  undo: "Deshacer",
+  tabs: {
+    accounts: "Cuentas",
+    lists: "Listas",
+    queue: "Cola",
+    settings: "Ajustes",
+  },
+  discard: {
+    title: "¿Descartar los cambios?",
+    message: "Lo que has introducido aquí no se ha guardado.",
+    confirm: "Descartar",
+    cancel: "Seguir editando",
+  },
+  crash: {
+    title: "Algo salió mal",
+    message: "Rollcue tuvo un problema. Tus perfiles y las fotos en cola están a salvo.",
+  },
+  notFound: {
+    title: "Aquí no hay nada",
+    message: "Esta página no existe o su contenido se eliminó.",
+    action: "Volver a Rollcue",
+  },
+  errors: {
+    storageWrite: "No se pudo guardar. Libera espacio en el teléfono e inténtalo de nuevo.",
+    storageRead: "No se pudieron leer algunos datos guardados. No se cambió nada.",
+    unexpected: "Algo salió mal. Inténtalo de nuevo.",
+  },
+};

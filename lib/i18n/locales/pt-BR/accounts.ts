@@ -1,1 +1,66 @@
-export const accounts = {};
+export const accounts = {
+  usage: "{{used}} de {{limit}} perfis",
+  searchLabel: "Buscar em todos os perfis",
+  active: "Ativo",
+  followers: "Seguidores",
+  following: "Seguindo",
+  importedOn: "Importado em {{date}}",
+  neverImported: "Ainda sem dados",
+  import: "Importar",
+  importLabel: "Importar dados de @{{handle}}",
+  editLabel: "Editar @{{handle}}",
+  editTitle: "Editar conta",
+  switcherLabel: "Perfil ativo",
+  footnote: "Toque em um perfil para trocar. Isso não troca a conta dentro do Instagram.",
+  empty: {
+    title: "Ainda não há contas.",
+    message: "Adicione seu primeiro perfil.",
+    action: "Adicionar um perfil",
+  },
+  add: {
+    title: "Adicionar conta",
+    introduction: "Qual perfil do Instagram você gerencia? Sem senha, só o nome de usuário.",
+    submit: "Continuar",
+  },
+  form: {
+    handle: "Nome de usuário",
+    handlePlaceholder: "seu.usuario",
+    handleHint: "Você também pode colar um link do perfil.",
+    label: "Rótulo (opcional)",
+    labelPlaceholder: "Loja",
+    color: "Cor",
+    colorHint: "O Rollcue usa esta cor enquanto o perfil estiver ativo.",
+  },
+  colors: {
+    violet: "Violeta",
+    sky: "Azul-celeste",
+    orange: "Laranja",
+    emerald: "Verde",
+    pink: "Rosa",
+    amber: "Amarelo",
+    indigo: "Índigo",
+    lime: "Verde-limão",
+    rose: "Vermelho",
+    teal: "Turquesa",
+  },
+  remove: {
+    action: "Remover",
+    title: "Remover @{{handle}}?",
+    message:
+      "Isso exclui deste celular as listas e o histórico do perfil. Não há posts na fila. Sua conta do Instagram não é afetada.",
+    messageWithPosts_one:
+      "Isso exclui deste celular as listas, o histórico e {{count, number}} post da fila. Sua conta do Instagram não é afetada.",
+    messageWithPosts_many:
+      "Isso exclui deste celular as listas, o histórico e {{count, number}} posts da fila. Sua conta do Instagram não é afetada.",
+    messageWithPosts_other:
+      "Isso exclui deste celular as listas, o histórico e {{count, number}} posts da fila. Sua conta do Instagram não é afetada.",
+    confirm: "Remover conta",
+  },
+  errors: {
+    handleRequired: "Digite o nome de usuário do perfil.",
+    handleTooLong: "Um nome de usuário tem no máximo {{limit}} caracteres.",
+    handleCharacters: "Use apenas letras, números, pontos e sublinhados.",
+    handleDuplicate: "Você já adicionou @{{handle}}.",
+    limitReached: "Você pode ter até {{limit}} perfis. Remova um para adicionar outro.",
+  },
+};

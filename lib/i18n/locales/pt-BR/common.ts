@@ -1,1 +1,40 @@
-export const common = {};
+export const common = {
+  appName: "Rollcue",
+  back: "Voltar",
+  cancel: "Cancelar",
+  clearSearch: "Limpar busca",
+  close: "Fechar",
+  delete: "Excluir",
+  done: "Concluído",
+  loading: "Carregando",
+  openSystemSettings: "Abrir ajustes",
+  save: "Salvar",
+  tryAgain: "Tentar de novo",
+  undo: "Desfazer",
+  tabs: {
+    accounts: "Contas",
+    lists: "Listas",
+    queue: "Fila",
+    settings: "Ajustes",
+  },
+  discard: {
+    title: "Descartar as alterações?",
+    message: "O que você inseriu aqui não foi salvo.",
+    confirm: "Descartar",
+    cancel: "Continuar editando",
+  },
+  crash: {
+    title: "Algo deu errado",
+    message: "O Rollcue teve um problema. Seus perfis e as fotos na fila estão seguros.",
+  },
+  notFound: {
+    title: "Nada por aqui",
+    message: "Esta página não existe ou o conteúdo foi excluído.",
+    action: "Voltar ao Rollcue",
+  },
+  errors: {
+    storageWrite: "Não foi possível salvar. Libere espaço no celular e tente de novo.",
+    storageRead: "Não foi possível ler alguns dados salvos. Nada foi alterado.",
+    unexpected: "Algo deu errado. Tente de novo.",
+  },
+};
