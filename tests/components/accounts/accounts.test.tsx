@@ -1,0 +1,145 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { addTestPost } from "@/tests/support/posts";
+import { enterText, pressControl, renderSignedInApp } from "@/tests/support/renderApp";
+import { addTestProfile, fillDisk, openTestScope, readStoredData } from "@/tests/support/scope";
+
+async function createScopeWithProfiles(...handles) {
+  const scope = await openTestScope();
+  const profileIds = [];
+  for (const handle of handles) {
+    profileIds.push(await addTestProfile(scope, handle));
+  }
+  return { scope, profileIds };
+}
+
+const getAccountRow = (handle) => screen.getByRole("radio", { name: new RegExp(`@${handle}`) });
+
+function requestRemoval(handle) {
+  return fireEvent(getAccountRow(handle), "accessibilityAction", {
+    nativeEvent: { actionName: "remove" },
+  });
+}
+
+test("a row shows the counts and the import date", async () => {
+  const { scope } = await createScopeWithProfiles("studio");
+  const importResult = {
+    lastImportAt: "2027-01-05T15:00:00.000Z",
+    followerCount: 12_345,
+    followingCount: 678,
+  };
+  await scope.store.update((data) => ({
+    ...data,
+    profiles: [{ ...data.profiles[0], ...importResult }],
+  }));
+
+  await renderSignedInApp(scope);
+
+  expect(getAccountRow("studio")).toHaveTextContent(/12,345Followers678Following/);
+  expect(screen.getByText("Imported Jan 5, 2027")).toBeOnTheScreen();
+});
+
+test("one tap makes a profile active", async () => {
+  const { scope } = await createScopeWithProfiles("studio", "shop");
+  await renderSignedInApp(scope);
+
+  await pressControl(/@studio/, "radio");
+
+  expect(getAccountRow("studio")).toBeChecked();
+  expect(getAccountRow("shop")).not.toBeChecked();
+});
+
+test("the add button is disabled at ten profiles", async () => {
+  const { scope } = await createScopeWithProfiles(..."abcdefghij");
+
+  await renderSignedInApp(scope);
+
+  expect(screen.getByRole("button", { name: "Add account" })).toBeDisabled();
+});
+
+test("the removal confirmation counts the queued posts", async () => {
+  const { scope, profileIds } = await createScopeWithProfiles("studio");
+  await addTestPost(scope, profileIds[0]);
+  await addTestPost(scope, profileIds[0]);
+  await renderSignedInApp(scope);
+
+  await requestRemoval("studio");
+
+  expect(screen.getByText(/and 2 queued posts from this phone/)).toBeOnTheScreen();
+});
+
+test("cancelling the removal keeps the profile", async () => {
+  const { scope } = await createScopeWithProfiles("studio");
+  await renderSignedInApp(scope);
+  await requestRemoval("studio");
+
+  await pressControl("Cancel");
+
+  expect((await readStoredData(scope)).profiles).toHaveLength(1);
+});
+
+test("confirming the removal deletes the profile", async () => {
+  const { scope } = await createScopeWithProfiles("studio");
+  await renderSignedInApp(scope);
+  await requestRemoval("studio");
+
+  await pressControl("Remove account");
+
+  expect(screen.getByText("No accounts yet.")).toBeOnTheScreen();
+});
+
+test("adding a profile leads to its import", async () => {
+  const { scope } = await createScopeWithProfiles();
+  const app = await renderSignedInApp(scope, "/accounts/new");
+
+  await enterText("Handle", "@Studio");
+  await pressControl("Continue");
+
+  const [profile] = (await readStoredData(scope)).profiles;
+  expect(app.getPathname()).toBe(`/import/${profile.id}`);
+});
+
+test("a failed save is shown and keeps the typed handle", async () => {
+  const { scope } = await createScopeWithProfiles();
+  await renderSignedInApp(scope, "/accounts/new");
+  await enterText("Handle", "studio");
+  fillDisk(scope.services);
+
+  await pressControl("Continue");
+
+  expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Handle")).toHaveDisplayValue("studio");
+});
+
+test("an edit appears in the list", async () => {
+  const { scope } = await createScopeWithProfiles("studio");
+  await renderSignedInApp(scope);
+  await pressControl("Edit @studio");
+
+  await enterText("Label (optional)", "Prints");
+  await pressControl("Save");
+
+  expect(getAccountRow("studio")).toHaveTextContent(/Prints/);
+});
+
+test("leaving with unsaved changes asks first", async () => {
+  const { scope } = await createScopeWithProfiles("studio");
+  const app = await renderSignedInApp(scope);
+  await pressControl("Edit @studio");
+  await enterText("Label (optional)", "Prints");
+
+  await pressControl("Back");
+  expect(app.getPathname()).not.toBe("/");
+  await pressControl("Discard");
+
+  expect(app.getPathname()).toBe("/");
+});
+
+test.each(["/no/such/page", "/accounts/unknown-id"])("%s leads back to the tabs", async (url) => {
+  const { scope } = await createScopeWithProfiles("studio");
+  await renderSignedInApp(scope, url);
+
+  await pressControl("Back to Rollcue");
+
+  expect(getAccountRow("studio")).toBeOnTheScreen();
+});
