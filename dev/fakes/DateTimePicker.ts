@@ -1,6 +1,5 @@
-import { createElement, type ReactNode } from "react";
-
 import type { DateTimePickerProps } from "@/lib/services/photoServices";
+import { createElement, type ReactNode } from "react";
 
 /**
  * A test selects a value with `fireEvent(screen.getByLabelText(label), "change", date)`. The host
