@@ -9,6 +9,7 @@ import {
 } from "date-fns";
 
 import type { ProfileLists } from "./profileLists";
+import type { ImportCount } from "./records";
 import type { Relation } from "./relation";
 import { countDatedRelations, countLeadingRelations } from "./sortedRelations";
 
@@ -20,6 +21,33 @@ export interface MonthCount {
   /** The first instant of the month in the phone's time zone. */
   month: Date;
   count: number;
+}
+
+export interface FollowerTrend {
+  direction: "more" | "fewer" | "same";
+  difference: number;
+  /** The ISO instant of the earlier count. */
+  comparedWith: string;
+}
+
+/** Compares the last import with the one before it. A partial date range makes counts too low. */
+export function getFollowerTrend(importCounts: readonly ImportCount[]): FollowerTrend | null {
+  const current = importCounts.at(-1);
+  if (current === undefined || current.hasPartialDateRange) {
+    return null;
+  }
+  const previous = importCounts
+    .filter((record) => !record.hasPartialDateRange && record.capturedAt < current.capturedAt)
+    .at(-1);
+  if (previous === undefined) {
+    return null;
+  }
+  const change = current.followerCount - previous.followerCount;
+  return {
+    direction: change === 0 ? "same" : change > 0 ? "more" : "fewer",
+    difference: Math.abs(change),
+    comparedWith: previous.capturedAt,
+  };
 }
 
 /** The fraction of followed people who follow back, or null when the profile follows nobody. */

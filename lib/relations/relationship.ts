@@ -1,4 +1,4 @@
-import type { ActionKind } from "./records";
+import type { ActionKind, ReviewListName } from "./records";
 
 /** How one person and one of the owner's profiles are connected. */
 export interface Relationship {
@@ -19,4 +19,12 @@ export function getRelationshipName({ isFollower, isFollowed }: Relationship): R
 
 export function getActionKind({ isFollowed }: Relationship): ActionKind {
   return isFollowed ? "unfollow" : "follow";
+}
+
+/** The list that holds a one-sided relationship, or null for any other. */
+export function getReviewListName({ isFollower, isFollowed }: Relationship): ReviewListName | null {
+  if (isFollower === isFollowed) {
+    return null;
+  }
+  return isFollower ? "fans" : "nonFollowers";
 }

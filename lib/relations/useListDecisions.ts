@@ -12,17 +12,13 @@ export interface ListDecisions {
   unavailableHandles: ReadonlySet<string>;
 }
 
-/** A `listName` of null stands for a list that cannot be reviewed, and has no decisions. */
-export function useListDecisions(
-  profileId: string,
-  listName: ReviewListName | null,
-): ListDecisions {
+export function useListDecisions(profileId: string, listName: ReviewListName): ListDecisions {
   const keepMarks = useOwnerData((data) => data.keepMarks);
   const reviewSteps = useOwnerData((data) => data.reviewSteps);
 
   return useMemo(() => {
-    const marks = listName ? selectListRecords(keepMarks, profileId, listName) : [];
-    const steps = listName ? selectListRecords(reviewSteps, profileId, listName) : [];
+    const marks = selectListRecords(keepMarks, profileId, listName);
+    const steps = selectListRecords(reviewSteps, profileId, listName);
     const unavailableSteps = steps.filter((step) => step.outcome === "unavailable");
     return {
       marks,

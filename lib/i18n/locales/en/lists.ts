@@ -97,9 +97,7 @@ export const lists = {
     open: "Open in Instagram",
     keep: "Keep",
     stopKeeping: "Stop keeping",
-    keptToast: "Keeping @{{handle}}. Reviews leave them out.",
-    undoFollow: "I didn’t follow them",
-    undoUnfollow: "I didn’t unfollow them",
+    undo: { follow: "I didn’t follow them", unfollow: "I didn’t unfollow them" },
   },
   question: {
     followTitle: "Did you follow @{{handle}}?",

@@ -1,0 +1,1 @@
+export { PersonSearchScreen as default } from "@/components/insights/PersonSearchScreen";

@@ -1,0 +1,30 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { FilterTabs } from "@/components/ui/FilterTabs";
+import { useFormatter } from "@/lib/i18n/FormatterContext";
+import { LIST_NAMES, type ListName } from "@/lib/relations/snapshotLists";
+
+interface ListTabsProps {
+  listName: ListName;
+  /** Absent while the lists load. */
+  counts?: Record<ListName, number>;
+}
+
+/** The selected tab is the route's `list` parameter, so other screens can link to a list. */
+export function ListTabs({ listName, counts }: ListTabsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const tabs = LIST_NAMES.map((value) => ({
+    value,
+    label: t(`lists.names.${value}`),
+    count: counts && formatNumber(counts[value]),
+  }));
+  return (
+    <View className="mt-1.5">
+      <FilterTabs tabs={tabs} value={listName} onChange={(list) => router.setParams({ list })} />
+    </View>
+  );
+}

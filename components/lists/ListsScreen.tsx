@@ -1,0 +1,91 @@
+import { router } from "expo-router";
+import { type ReactNode, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProfileSwitcher } from "@/components/accounts/ProfileSwitcher";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { useFormatter } from "@/lib/i18n/FormatterContext";
+import type { Profile } from "@/lib/profiles/records";
+import { useActiveProfile } from "@/lib/profiles/useProfiles";
+import { DEFAULT_LIST_OPTIONS } from "@/lib/relations/listView";
+import type { ListName } from "@/lib/relations/snapshotLists";
+import { useSnapshot } from "@/lib/relations/useProfileLists";
+
+import { ListsHeaderActions } from "./ListsHeaderActions";
+import { ListTabs } from "./ListTabs";
+import { ListContent } from "./ListContent";
+import { ListsLoader } from "./ListsLoader";
+import { PersonListSkeleton } from "./PersonListSkeleton";
+
+function ListsSkeleton({ listName }: { listName: ListName }): ReactNode {
+  return (
+    <>
+      <ListTabs listName={listName} />
+      <PersonListSkeleton hasToolbar />
+    </>
+  );
+}
+
+function ProfileListsScreen({
+  profile,
+  listName,
+}: {
+  profile: Profile;
+  listName: ListName;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayMonth } = useFormatter();
+  const snapshot = useSnapshot(profile.id);
+  const [options, setOptions] = useState(DEFAULT_LIST_OPTIONS);
+  const view = useMemo(() => ({ ...options, listName }), [options, listName]);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t("common.tabs.lists")}
+        subtitle={snapshot && t("lists.importedOn", { date: formatDayMonth(snapshot.importedAt) })}
+        actions={snapshot && <ListsHeaderActions profileId={profile.id} />}
+      />
+      <ProfileSwitcher />
+      <ListsLoader profile={profile} skeleton={<ListsSkeleton listName={listName} />}>
+        {(lists, loadedSnapshot) => (
+          <>
+            <ListTabs listName={listName} counts={lists.counts} />
+            <ListContent
+              profile={profile}
+              snapshot={loadedSnapshot}
+              lists={lists}
+              view={view}
+              onChangeOptions={(changes) => setOptions((current) => ({ ...current, ...changes }))}
+            />
+          </>
+        )}
+      </ListsLoader>
+    </Screen>
+  );
+}
+
+export function ListsScreen({ listName }: { listName: ListName }): ReactNode {
+  const { t } = useTranslation();
+  const profile = useActiveProfile();
+
+  if (profile !== undefined) {
+    return <ProfileListsScreen profile={profile} listName={listName} />;
+  }
+  return (
+    <ScrollScreen header={<ScreenHeader title={t("common.tabs.lists")} />}>
+      <EmptyState
+        icon="people-outline"
+        title={t("lists.empty.title")}
+        message={t("accounts.empty.message")}
+        action={{
+          label: t("accounts.empty.action"),
+          onPress: () => router.navigate("/accounts/new"),
+        }}
+      />
+    </ScrollScreen>
+  );
+}
