@@ -1,4 +1,4 @@
-import type { ParseKeys } from "i18next";
+import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,10 +10,10 @@ import { SheetOption } from "@/components/ui/SheetOption";
 import { type ListView, RECENT_FOLLOW_DAYS } from "@/lib/relations/listView";
 import { SORT_ORDERS } from "@/lib/relations/profileLists";
 
-export function getOptionsTitleKey({ listName }: ListView): ParseKeys {
+export function getOptionsTitle({ listName }: ListView, t: TFunction): string {
   return listName === "nonFollowers"
-    ? "lists.options.sortAndFilterTitle"
-    : "lists.options.sortTitle";
+    ? t("lists.options.sortAndFilterTitle")
+    : t("lists.options.sortTitle");
 }
 
 interface ListOptionsSheetProps {
@@ -29,7 +29,7 @@ export function ListOptionsSheet({
 }: ListOptionsSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet title={t(getOptionsTitleKey(view))} onClose={onClose}>
+    <Sheet title={getOptionsTitle(view, t)} onClose={onClose}>
       <View role="radiogroup" aria-label={t("lists.options.sortTitle")} className="gap-1">
         {SORT_ORDERS.map((order) => (
           <SheetOption

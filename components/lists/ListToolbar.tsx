@@ -11,7 +11,7 @@ import { shareCsv } from "@/lib/relations/csvExport";
 import { useServices } from "@/lib/services/ServicesContext";
 
 import type { ListControlProps } from "./listControlProps";
-import { getOptionsTitleKey, ListOptionsSheet } from "./ListOptionsSheet";
+import { getOptionsTitle, ListOptionsSheet } from "./ListOptionsSheet";
 
 export function ListToolbar({
   profile,
@@ -45,7 +45,7 @@ export function ListToolbar({
       <IconButton
         variant="plain"
         icon={view.listName === "nonFollowers" ? "options-outline" : "swap-vertical"}
-        label={t(getOptionsTitleKey(view))}
+        label={getOptionsTitle(view, t)}
         onPress={() => setIsSheetOpen(true)}
       />
       <IconButton

@@ -1,1 +1,126 @@
-export const lists = {};
+export const lists = {
+  names: {
+    fans: "Fans",
+    nonFollowers: "Nicht-Follower",
+    mutual: "Gegenseitig",
+    follows: "Gefolgt",
+    followedBy: "Follower",
+  },
+  descriptions: {
+    fans: "Sie folgen dir, du ihnen aber nicht.",
+    nonFollowers: "Du folgst ihnen, sie dir aber nicht.",
+    mutual: "Ihr folgt euch gegenseitig.",
+    follows: "Alle, denen du folgst.",
+    followedBy: "Alle, die dir folgen.",
+  },
+  importedOn: "Import: {{date}}",
+  searchLabel: "Suchen",
+  resultCount_one: "{{count, number}} Ergebnis",
+  resultCount_other: "{{count, number}} Ergebnisse",
+  hiddenCount_one: "{{count, number}} Person durch Filter ausgeblendet",
+  hiddenCount_other: "{{count, number}} Personen durch Filter ausgeblendet",
+  recentFollowers: "Deine {{limit}} neuesten Follower.",
+  showAll: "Alle {{total}} anzeigen",
+  importAction: "Daten importieren",
+  importAgain: "Neue Daten importieren",
+  empty: {
+    title: "Importiere Daten, um Listen zu sehen",
+    message: "Mit dem Instagram-Export von @{{handle}} siehst du, wer dir zurückfolgt.",
+  },
+  emptyList: {
+    title: "Hier ist niemand",
+    fans: "Du folgst allen, die dir folgen.",
+    nonFollowers: "Alle, denen du folgst, folgen dir zurück.",
+    mutual: "Hier erscheinen Personen, wenn ihr euch gegenseitig folgt.",
+    follows: "Dieses Profil folgt niemandem.",
+    followedBy: "Dieser Export enthält keine Follower.",
+  },
+  noResults: {
+    title: "Keine Ergebnisse",
+    message:
+      "Niemand in „{{list}}“ passt zu „{{query}}“. Prüfe die Schreibweise oder wechsle die Liste.",
+  },
+  allHidden: {
+    title: "Alle sind ausgeblendet",
+    message: "Deine Filter blenden alle diese Personen aus.",
+    action: "Filter ausschalten",
+  },
+  unreadable: {
+    title: "Diese Daten sind nicht lesbar",
+    message: "Versuche es noch einmal oder importiere den Export erneut, um sie zu ersetzen.",
+  },
+  stale: {
+    title: "Daten womöglich veraltet",
+    message: "Diese Listen sind vom {{date}}.",
+  },
+  partialRange: {
+    title: "Ältere Follower fehlen womöglich",
+    message:
+      "Manche Nicht-Follower folgen dir vielleicht. Exportiere erneut mit „Gesamter Zeitraum“.",
+  },
+  options: {
+    sortTitle: "Sortieren nach",
+    sortAndFilterTitle: "Sortieren und filtern",
+    newest: "Datum, neueste zuerst",
+    oldest: "Datum, älteste zuerst",
+    name: "Name, A–Z",
+    hideKept: "Behaltene ausblenden",
+    hideRecent: "In den letzten {{days}} Tagen Gefolgte ausblenden",
+  },
+  row: {
+    since: "Seit {{date}}",
+    noDate: "Datum unbekannt",
+    follow: "Folgen",
+    unfollow: "Entfolgen",
+    following: "Gefolgt",
+    actionLabel: "{{action}}: @{{handle}}",
+  },
+  marks: {
+    follow: "Gefolgt",
+    unfollow: "Entfolgt",
+    kept: "Behalten",
+    unavailable: "Nicht verfügbar",
+  },
+  relationships: {
+    mutual: "Ihr folgt euch gegenseitig",
+    fan: "Folgt dir",
+    nonFollower: "Folgt dir nicht zurück",
+    none: "Keine Verbindung",
+  },
+  action: {
+    followTitle: "@{{handle}} folgen",
+    unfollowTitle: "@{{handle}} entfolgen",
+    checkProfile: "Prüfe, ob in Instagram @{{handle}} aktiv ist",
+    followHint: "Folge dort und komm zurück.",
+    unfollowHint: "Entfolge dort und komm zurück.",
+    alsoFollows: "Folgt auch @{{handle}}",
+    follows: "Folgt @{{handle}}",
+    followedBy: "@{{handle}} folgt dieser Person",
+    open: "In Instagram öffnen",
+    keep: "Behalten",
+    stopKeeping: "Nicht mehr behalten",
+    undo: {
+      follow: "Ich bin nicht gefolgt",
+      unfollow: "Ich bin nicht entfolgt",
+    },
+  },
+  question: {
+    followTitle: "Bist du @{{handle}} gefolgt?",
+    unfollowTitle: "Bist du @{{handle}} entfolgt?",
+    message: "„Ja“ ändert die Listen von @{{handle}} bis zum nächsten Import.",
+    yes: "Ja",
+    no: "Nein",
+    followToast: "@{{profile}} folgt jetzt @{{handle}}",
+    unfollowToast: "@{{profile}} folgt @{{handle}} nicht mehr",
+  },
+  csv: {
+    export: "Als CSV exportieren",
+    handle: "Benutzername",
+    since: "Seit",
+    link: "Profil-Link",
+  },
+  errors: {
+    cannotOpen:
+      "Instagram ließ sich nicht öffnen. Prüfe, ob die App oder ein Browser installiert ist.",
+  },
+};

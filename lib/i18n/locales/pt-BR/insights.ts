@@ -1,1 +1,94 @@
-export const insights = {};
+export const insights = {
+  title: "Estatísticas",
+  followers: "Seguidores",
+  trend: {
+    more: "{{difference}} a mais que em {{date}}",
+    fewer: "{{difference}} a menos que em {{date}}",
+    same: "O mesmo que em {{date}}",
+  },
+  followerCount_one: "{{count, number}} seguidor",
+  followerCount_many: "{{count, number}} de seguidores",
+  followerCount_other: "{{count, number}} seguidores",
+  barLabel: "{{name}}: {{value}}",
+  split: {
+    title: "Suas conexões",
+    barLabel: "{{name}}: {{value}}, {{percent}}",
+  },
+  followBack: {
+    title: "Seguem de volta",
+    detail: "{{mutual}} dos {{follows}} que você segue",
+    none: "Você ainda não segue ninguém.",
+  },
+  months: {
+    title: "Seguidores atuais por mês de início",
+    footnote: "Conta só quem ainda segue você, então não é o seu total de seguidores da época.",
+    undated_one: "{{count, number}} seguidor não tem data.",
+    undated_many: "{{count, number}} de seguidores não têm data.",
+    undated_other: "{{count, number}} seguidores não têm data.",
+    empty: "Esta exportação não tem datas de seguidores.",
+  },
+  imports: {
+    title: "Seguidores por importação",
+    first:
+      "Esta é sua primeira importação. Importe de novo em algumas semanas para ver a tendência.",
+    partial: "{{date}} (período limitado)",
+  },
+  changes: {
+    title: "Mudanças",
+    label: "Mudanças. Novos: {{gained}}. Não estão mais entre seus seguidores: {{lost}}",
+    lost: "Não estão mais entre seus seguidores",
+    gained: "Novos seguidores",
+    lostNote: "Quem mudou de nome ou desativou a conta aparece igual a quem deixou de seguir.",
+    gainedNote: "Quem mudou de nome ou reativou a conta aparece como novo seguidor.",
+    partialRange:
+      "Uma exportação tinha período limitado, então só o período que as duas cobrem é comparado.",
+    followedOn: "Seguiu em {{date}}",
+    none: {
+      lost: "Ninguém saiu",
+      gained: "Nenhum novo seguidor",
+      message: "Importe de novo mais tarde para ver o que mudou.",
+    },
+    emptyTitle: "Ainda não há o que comparar",
+    emptyMessage:
+      "Importe uma exportação mais recente para ver quem chegou e quem não está mais entre seus seguidores.",
+  },
+  review: {
+    action: "Revisar",
+    progress: "{{position}} de {{total}}",
+    progressLabel: "Progresso da revisão",
+    undo: "Desfazer o último passo",
+    since: {
+      nonFollowers: "Você segue desde {{date}}",
+      fans: "Segue você desde {{date}}",
+    },
+    keepFan: "Manter como fã",
+    skip: "Pular",
+    unavailable: "Perfil indisponível",
+    doneTitle: "Tudo revisado",
+    doneMessage: "Não há mais ninguém para revisar em “{{list}}”.",
+    skipped: "Pulado",
+    reviewSkipped: "Revisar quem foi pulado",
+    backToLists: "Voltar às listas",
+  },
+  search: {
+    title: "Buscar em todos os perfis",
+    label: "Nome de usuário",
+    startTitle: "Procure alguém",
+    startMessage: "Digite um nome de usuário para ver a relação com cada um dos seus perfis.",
+    importFirst:
+      "Importe primeiro os dados de um perfil. Depois você pode buscar nas listas dele aqui.",
+    noResults: "Nenhuma das suas listas importadas tem um nome com “{{query}}”.",
+    limited: "Mostrando as primeiras {{limit}} pessoas. Digite mais para refinar.",
+    someUnreadable: "Não foi possível ler as listas de alguns perfis. Importe-as de novo.",
+    rowLabel: "@{{handle}} e @{{profile}}: {{status}}",
+    statuses: {
+      mutual: "Mútuo",
+      fan: "Fã",
+      nonFollower: "Não segue",
+      none: "Sem relação",
+      noData: "Sem dados",
+      searching: "Buscando…",
+      unreadable: "Ilegível",
+    },
+  },
+};
