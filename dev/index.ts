@@ -1,3 +1,4 @@
+import { registerBackgroundSnooze } from "@/lib/queue/backgroundSnooze";
 import { registerApp } from "@/lib/registerApp";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
@@ -15,5 +16,9 @@ if (Platform.OS === "web") {
   const {
     createDeviceServices,
   }: typeof import("@/lib/device/deviceServices") = require("@/lib/device/deviceServices");
-  registerApp(createDeviceServices(getDevUrl(`http://${Constants.expoConfig?.hostUri}`, "api")));
+  const services = createDeviceServices(
+    getDevUrl(`http://${Constants.expoConfig?.hostUri}`, "api"),
+  );
+  registerBackgroundSnooze(services);
+  registerApp(services);
 }

@@ -1,6 +1,7 @@
 import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 
+import { ReminderProvider } from "@/components/queue/ReminderProvider";
 import { AccentScope } from "@/components/ui/AccentScope";
 import { useSession } from "@/lib/auth/SessionContext";
 import { getActiveProfile } from "@/lib/profiles/profileRules";
@@ -19,9 +20,11 @@ function OwnerStack({ isNewSession }: { isNewSession: boolean }): ReactNode {
 
   return (
     <AccentScope accent={accent}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" />
-      </Stack>
+      <ReminderProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </ReminderProvider>
     </AccentScope>
   );
 }

@@ -7,8 +7,11 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useQueueTime } from "@/components/queue/useQueueTime";
 import { useAccent } from "@/components/ui/AccentScope";
+import { filterPostsByStatus } from "@/lib/queue/postRules";
 import { useServices } from "@/lib/services/ServicesContext";
+import { useOwnerData } from "@/lib/storage/ownerScope";
 import { COLORS } from "@/lib/theme/colors";
 
 const TABS = [
@@ -93,7 +96,9 @@ function BlurredTabs({ badges }: TabBarProps): ReactNode {
 }
 
 export function TabNavigator(): ReactNode {
-  const badges = {};
+  const posts = useOwnerData((data) => data.posts);
+  const dueCount = filterPostsByStatus(posts, "due", useQueueTime()).length;
+  const badges = dueCount > 0 ? { queue: String(dueCount) } : {};
   return Platform.OS === "ios" ? <SystemTabs badges={badges} /> : <BlurredTabs badges={badges} />;
 }
 

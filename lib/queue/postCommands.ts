@@ -7,8 +7,10 @@ import type { Transaction } from "@/lib/storage/transaction";
 import {
   canSnoozePost,
   findPost,
+  getPost,
   getPostStatus,
   getSnoozedTime,
+  isScheduledAt,
   MAX_SNOOZE_COUNT,
   validateCapacity,
   validateCaption,
@@ -48,14 +50,6 @@ function assertCapacityToReschedule(data: OwnerData, post: QueuedPost, now: Date
   if (getPostStatus(post, now) === "due") {
     throwIfError(validateCapacity(data.posts, 1, now));
   }
-}
-
-function getPost(data: OwnerData, postId: string): QueuedPost {
-  const post = findPost(data, postId);
-  if (post === undefined) {
-    throw new UserError("queue.errors.postMissing");
-  }
-  return post;
 }
 
 function getUnpublishedPost(data: OwnerData, postId: string): QueuedPost {
@@ -124,7 +118,7 @@ export function editPost(scope: OwnerScope, postId: string, edit: PostEdit): Pro
     const now = scope.services.clock.now();
     const post = getUnpublishedPost(data, postId);
     assertValidContent(data, edit);
-    const isRescheduled = edit.scheduledAt.getTime() !== Date.parse(post.scheduledAt);
+    const isRescheduled = !isScheduledAt(post, edit.scheduledAt);
     if (isRescheduled) {
       throwIfError(validateScheduledAt(edit.scheduledAt, now));
       assertCapacityToReschedule(data, post, now);
@@ -148,15 +142,22 @@ export function deletePost(scope: OwnerScope, postId: string): Promise<void> {
   }));
 }
 
-export function snoozePost(scope: OwnerScope, postId: string): Promise<void> {
+/** Does nothing when the post is no longer at `scheduledAt`, so a repeated tap snoozes once. */
+export function snoozePost(scope: OwnerScope, postId: string, scheduledAt: Date): Promise<void> {
   return scope.store.update((data) => {
     const now = scope.services.clock.now();
     const post = getUnpublishedPost(data, postId);
+    if (!isScheduledAt(post, scheduledAt)) {
+      return data;
+    }
     if (!canSnoozePost(post)) {
       throw new UserError("queue.errors.snoozeLimit", { limit: MAX_SNOOZE_COUNT });
     }
     assertCapacityToReschedule(data, post, now);
-    const fields = getRescheduledFields(getSnoozedTime(post, now), post.snoozeCount + 1);
+    const fields = getRescheduledFields(
+      getSnoozedTime(post, now),
+      post.snoozeCount + 1,
+    );
     return withPostFields(data, postId, fields, now);
   });
 }

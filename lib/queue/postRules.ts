@@ -17,15 +17,30 @@ export const MAX_LEAD_DAYS = 365;
 export const SNOOZE_MINUTES = 15;
 export const MAX_SNOOZE_COUNT = 10;
 
+const CAPTION_START_LENGTH = 120;
+
 export type PostStatus = QueuedPost["status"] | "due";
 
 export function findPost(data: OwnerData, postId: string): QueuedPost | undefined {
   return data.posts.find((post) => post.id === postId);
 }
 
+export function getPost(data: OwnerData, postId: string): QueuedPost {
+  const post = findPost(data, postId);
+  if (post === undefined) {
+    throw new UserError("queue.errors.postMissing");
+  }
+  return post;
+}
+
 export function getPostStatus(post: QueuedPost, now: Date): PostStatus {
   const isDue = post.status === "scheduled" && Date.parse(post.scheduledAt) <= now.getTime();
   return isDue ? "due" : post.status;
+}
+
+/** Whether `post` exists and is still to be posted at `time`. */
+export function isScheduledAt(post: QueuedPost | undefined, time: Date): boolean {
+  return post?.status === "scheduled" && Date.parse(post.scheduledAt) === time.getTime();
 }
 
 export function filterPostsByStatus(
@@ -34,6 +49,26 @@ export function filterPostsByStatus(
   now: Date,
 ): QueuedPost[] {
   return posts.filter((post) => getPostStatus(post, now) === status);
+}
+
+/** The ISO instant at which the post was posted, or is to be. */
+export function getPostTime(post: QueuedPost): string {
+  return post.postedAt ?? post.scheduledAt;
+}
+
+/** Returns a copy, earliest first. */
+export function sortPostsByTime(posts: readonly QueuedPost[]): QueuedPost[] {
+  return posts
+    .map((post) => ({ post, timestamp: Date.parse(getPostTime(post)) }))
+    .sort((left, right) => left.timestamp - right.timestamp)
+    .map(({ post }) => post);
+}
+
+/** Returns the beginning of `caption` as one line, without splitting a surrogate pair. */
+export function getCaptionStart(caption: string): string {
+  const codePoints = Array.from(caption.trim().replace(/\s+/g, " "));
+  const ellipsis = codePoints.length > CAPTION_START_LENGTH ? "…" : "";
+  return codePoints.slice(0, CAPTION_START_LENGTH).join("") + ellipsis;
 }
 
 /** Returns why a post cannot be scheduled at `time`, or null if it can. */

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/components/shell/NotFoundScreen";
+export { QueueScreen as default } from "@/components/queue/QueueScreen";
