@@ -48,7 +48,9 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
       className="h-12 flex-1 items-center"
       onPress={() => onSelect(day)}
     >
-      <View className={`size-[34px] items-center justify-center rounded-full ${isSelected ? "bg-accent-400" : unselectedClass}`}>
+      <View
+        className={`size-[34px] items-center justify-center rounded-full ${isSelected ? "bg-accent-400" : unselectedClass}`}
+      >
         <Text isNumeric variant="row" tone={getNumberTone(props)} maxFontSizeMultiplier={1.3}>
           {formatPattern(day, "d")}
         </Text>

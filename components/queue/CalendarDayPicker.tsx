@@ -24,7 +24,12 @@ interface CalendarDayPickerProps {
 }
 
 /** The week of `selectedDay`, which expands to its month. */
-export function CalendarDayPicker({ selectedDay, now, postsByDay, onSelect }: CalendarDayPickerProps): ReactNode {
+export function CalendarDayPicker({
+  selectedDay,
+  now,
+  postsByDay,
+  onSelect,
+}: CalendarDayPickerProps): ReactNode {
   const { t } = useTranslation();
   const { dateLocale, formatPattern } = useFormatter();
   const [span, setSpan] = useState<CalendarSpan>("week");
@@ -51,14 +56,35 @@ export function CalendarDayPicker({ selectedDay, now, postsByDay, onSelect }: Ca
           <Icon name={isMonth ? "chevron-up" : "chevron-down"} size={16} tone="accent" />
         </Touchable>
         {!isSameDay(selectedDay, now) && (
-          <Button variant="link" size="compact" label={t("queue.today")} onPress={() => onSelect(now)} />
+          <Button
+            variant="link"
+            size="compact"
+            label={t("queue.today")}
+            onPress={() => onSelect(now)}
+          />
         )}
-        <IconButton variant="plain" icon="chevron-back" label={t(`queue.calendar.${span}.previous`)} onPress={() => moveSelection(-1)} />
-        <IconButton variant="plain" icon="chevron-forward" label={t(`queue.calendar.${span}.next`)} onPress={() => moveSelection(1)} />
+        <IconButton
+          variant="plain"
+          icon="chevron-back"
+          label={t(`queue.calendar.${span}.previous`)}
+          onPress={() => moveSelection(-1)}
+        />
+        <IconButton
+          variant="plain"
+          icon="chevron-forward"
+          label={t(`queue.calendar.${span}.next`)}
+          onPress={() => moveSelection(1)}
+        />
       </View>
       <View aria-hidden className="mb-1.5 flex-row">
         {weeks[0]?.map((day) => (
-          <Text key={day.getDay()} variant="footnote" tone="tertiary" maxFontSizeMultiplier={1.3} className="flex-1 text-center capitalize">
+          <Text
+            key={day.getDay()}
+            variant="footnote"
+            tone="tertiary"
+            maxFontSizeMultiplier={1.3}
+            className="flex-1 text-center capitalize"
+          >
             {formatPattern(day, "EEE").slice(0, 3)}
           </Text>
         ))}

@@ -41,16 +41,34 @@ function TimeLabel({ post, status }: Pick<GridCellProps, "post" | "status">): Re
   const isDue = status === "due";
   const tone = isDue ? "inverse" : "primary";
   return (
-    <View className={`absolute bottom-2 left-2 max-w-[88%] flex-row items-center gap-1 rounded-full py-0.5 pl-1.5 pr-2 ${isDue ? "bg-warning" : "bg-black/70"}`}>
+    <View
+      className={`absolute bottom-2 left-2 max-w-[88%] flex-row items-center gap-1 rounded-full py-0.5 pl-1.5 pr-2 ${isDue ? "bg-warning" : "bg-black/70"}`}
+    >
       <Icon name={isDue ? "notifications" : "time-outline"} size={12} tone={tone} />
-      <Text variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
+      <Text
+        variant="badge"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="shrink"
+      >
         {isDue ? t("queue.status.due") : formatDayMonth(post.scheduledAt)}
       </Text>
     </View>
   );
 }
 
-export function GridCell({ post, status, swapRole, dragTranslation, onPress, onSelect, onDragStart, onDragMove, onDragEnd }: GridCellProps): ReactNode {
+export function GridCell({
+  post,
+  status,
+  swapRole,
+  dragTranslation,
+  onPress,
+  onSelect,
+  onDragStart,
+  onDragMove,
+  onDragEnd,
+}: GridCellProps): ReactNode {
   const { t } = useTranslation();
   const isSwappable = status === "scheduled";
 
@@ -83,7 +101,10 @@ export function GridCell({ post, status, swapRole, dragTranslation, onPress, onS
           onPress={onPress}
           className="flex-1 p-px"
         >
-          <PostThumbnail post={post} className={`flex-1 ${swapRole === "unavailable" ? "opacity-30" : ""}`} />
+          <PostThumbnail
+            post={post}
+            className={`flex-1 ${swapRole === "unavailable" ? "opacity-30" : ""}`}
+          />
           {status !== "posted" && <TimeLabel post={post} status={status} />}
           {swapRole === "participant" && (
             <View className="absolute inset-px items-center justify-center border-[3px] border-accent-400 bg-black/40">

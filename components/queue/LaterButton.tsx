@@ -27,7 +27,14 @@ export function LaterButton({ post, onError, onReschedule }: LaterButtonProps): 
   }, onError);
 
   if (canSnoozePost(post)) {
-    return <Button variant="secondary" label={t("queue.later")} isBusy={snooze.isPending} onPress={snooze.run} />;
+    return (
+      <Button
+        variant="secondary"
+        label={t("queue.later")}
+        isBusy={snooze.isPending}
+        onPress={snooze.run}
+      />
+    );
   }
   return (
     <Button

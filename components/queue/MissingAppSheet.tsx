@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import type { Profile } from "@/lib/profiles/records";
 import type { ShareOutcome } from "@/lib/queue/sharePost";
+import { getProfileUrl } from "@/lib/relations/profileLinks";
 import { useServices } from "@/lib/services/ServicesContext";
 
 import { ShareOutcomeList } from "./ShareOutcomeList";

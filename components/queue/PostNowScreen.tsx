@@ -21,7 +21,13 @@ import { PostPreview } from "./PostPreview";
 import { usePostSharing } from "./usePostSharing";
 import { useQueueTime } from "./useQueueTime";
 
-export function PostNowScreen({ post, profile }: { post: QueuedPost; profile: Profile }): ReactNode {
+export function PostNowScreen({
+  post,
+  profile,
+}: {
+  post: QueuedPost;
+  profile: Profile;
+}): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const status = getPostStatus(post, useQueueTime());
@@ -36,22 +42,40 @@ export function PostNowScreen({ post, profile }: { post: QueuedPost; profile: Pr
       actions={
         <>
           {!isPosted && (
-            <IconButton icon="create-outline" label={t("queue.post.edit")} onPress={() => openEditor({ postId: post.id })} />
+            <IconButton
+              icon="create-outline"
+              label={t("queue.post.edit")}
+              onPress={() => openEditor({ postId: post.id })}
+            />
           )}
-          <IconButton icon="ellipsis-horizontal" label={t("queue.post.options")} onPress={() => setAreOptionsOpen(true)} />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t("queue.post.options")}
+            onPress={() => setAreOptionsOpen(true)}
+          />
         </>
       }
     />
   );
 
   const footer = isPosted ? (
-    <Button variant="secondary" icon="repeat" label={t("queue.post.queueAgain")} onPress={() => openEditor({ copyOf: post.id })} />
+    <Button
+      variant="secondary"
+      icon="repeat"
+      label={t("queue.post.queueAgain")}
+      onPress={() => openEditor({ copyOf: post.id })}
+    />
   ) : (
     <>
       <Text variant="detail" tone="secondary" className="pb-1 text-center">
         {t("queue.post.checkProfile", { handle: profile.handle })}
       </Text>
-      <Button icon="share-outline" label={t("queue.post.share")} isBusy={share.isPending} onPress={share.run} />
+      <Button
+        icon="share-outline"
+        label={t("queue.post.share")}
+        isBusy={share.isPending}
+        onPress={share.run}
+      />
       {status === "due" && <LaterButton post={post} />}
     </>
   );
@@ -59,12 +83,23 @@ export function PostNowScreen({ post, profile }: { post: QueuedPost; profile: Pr
   // A sheet covers the whole window, so it must not outlast this screen's focus.
   const sheets = isFocused && (
     <>
-      {areOptionsOpen && <PostOptionsSheet post={post} profile={profile} onClose={() => setAreOptionsOpen(false)} />}
+      {areOptionsOpen && (
+        <PostOptionsSheet post={post} profile={profile} onClose={() => setAreOptionsOpen(false)} />
+      )}
       {step.name === "missingApp" && (
-        <MissingAppSheet profile={profile} outcome={step.outcome} onClose={() => askQuestion(step.outcome)} />
+        <MissingAppSheet
+          profile={profile}
+          outcome={step.outcome}
+          onClose={() => askQuestion(step.outcome)}
+        />
       )}
       {step.name === "question" && (
-        <PostedQuestionSheet post={post} profile={profile} outcome={step.outcome} onClose={dismissQuestion} />
+        <PostedQuestionSheet
+          post={post}
+          profile={profile}
+          outcome={step.outcome}
+          onClose={dismissQuestion}
+        />
       )}
     </>
   );
@@ -73,7 +108,11 @@ export function PostNowScreen({ post, profile }: { post: QueuedPost; profile: Pr
     <>
       <ScrollScreen header={header} footer={footer} gap={12}>
         {status === "due" && !canSnoozePost(post) && (
-          <Banner tone="warning" icon="alarm" message={t("queue.errors.snoozeLimit", { limit: MAX_SNOOZE_COUNT })} />
+          <Banner
+            tone="warning"
+            icon="alarm"
+            message={t("queue.errors.snoozeLimit", { limit: MAX_SNOOZE_COUNT })}
+          />
         )}
         <PostPreview post={post} profile={profile} status={status} />
       </ScrollScreen>

@@ -63,7 +63,12 @@ export function PostOptionsSheet({ post, profile, onClose }: PostOptionsSheetPro
           }}
         />
       )}
-      <SheetOption isDestructive icon="trash-outline" label={t("queue.post.delete")} onPress={() => setIsConfirmingDeletion(true)} />
+      <SheetOption
+        isDestructive
+        icon="trash-outline"
+        label={t("queue.post.delete")}
+        onPress={() => setIsConfirmingDeletion(true)}
+      />
     </Sheet>
   );
 }

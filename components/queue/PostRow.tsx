@@ -18,11 +18,9 @@ import { usePostLabel } from "./usePostLabel";
 interface PostRowProps {
   post: QueuedPost;
   status: PostStatus;
-  /** Shown before the thumbnail. */
-  leading?: ReactNode;
 }
 
-export function PostRow({ post, status, leading }: PostRowProps): ReactNode {
+export function PostRow({ post, status }: PostRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const profile = useProfile(post.profileId);
@@ -31,10 +29,9 @@ export function PostRow({ post, status, leading }: PostRowProps): ReactNode {
   return (
     <Touchable
       aria-label={usePostLabel(post, status)}
-      className="flex-row px-gutter py-2.5"
+      className="flex-row py-2.5"
       onPress={() => openPost(post.id)}
     >
-      {leading}
       <PostThumbnail post={post} className="h-20 w-16 rounded-thumbnail" />
       <View className="ml-3 flex-1 justify-between gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -43,7 +40,12 @@ export function PostRow({ post, status, leading }: PostRowProps): ReactNode {
           </Text>
           <StatusBadge status={status} />
         </View>
-        <Text variant="detail" tone={caption ? "secondary" : "tertiary"} numberOfLines={2} className="grow">
+        <Text
+          variant="detail"
+          tone={caption ? "secondary" : "tertiary"}
+          numberOfLines={2}
+          className="grow"
+        >
           {caption || t("queue.noCaption")}
         </Text>
         <View className="flex-row items-center gap-1.5">

@@ -6,7 +6,13 @@ import type { QueuedPost } from "@/lib/queue/records";
 import { useOwnerScope } from "@/lib/storage/ownerScope";
 
 /** Decorative: the control around it names the post. `className` sets the size and shape. */
-export function PostThumbnail({ post, className }: { post: QueuedPost; className: string }): ReactNode {
+export function PostThumbnail({
+  post,
+  className,
+}: {
+  post: QueuedPost;
+  className: string;
+}): ReactNode {
   const { store } = useOwnerScope();
   const { thumbnailName } = post.photo;
   return (

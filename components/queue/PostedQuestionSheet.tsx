@@ -21,7 +21,12 @@ interface PostedQuestionSheetProps {
   onClose(): void;
 }
 
-export function PostedQuestionSheet({ post, profile, outcome, onClose }: PostedQuestionSheetProps): ReactNode {
+export function PostedQuestionSheet({
+  post,
+  profile,
+  outcome,
+  onClose,
+}: PostedQuestionSheetProps): ReactNode {
   const { t } = useTranslation();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const confirmation = useMarkAsPosted(post, profile, setErrorMessage);
@@ -35,7 +40,11 @@ export function PostedQuestionSheet({ post, profile, outcome, onClose }: PostedQ
     >
       {outcome && <ShareOutcomeList outcome={outcome} />}
       {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
-      <Button label={t("queue.question.yes")} isBusy={confirmation.isPending} onPress={confirmation.run} />
+      <Button
+        label={t("queue.question.yes")}
+        isBusy={confirmation.isPending}
+        onPress={confirmation.run}
+      />
       <LaterButton post={post} onError={setErrorMessage} onReschedule={onClose} />
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { useBottomInset } from "@/components/ui/Screen";
@@ -36,11 +36,18 @@ export function QueueCalendar({ posts, now, header }: QueueCalendarProps): React
   return (
     <ScrollView contentContainerStyle={{ paddingBottom: bottomInset + 24 }}>
       {header}
-      <CalendarDayPicker selectedDay={selectedDay} now={now} postsByDay={postsByDay} onSelect={setSelectedDay} />
+      <CalendarDayPicker
+        selectedDay={selectedDay}
+        now={now}
+        postsByDay={postsByDay}
+        onSelect={setSelectedDay}
+      />
       <ListHeading title={formatWeekdayDate(selectedDay)} postCount={dayPosts.length} />
-      {dayPosts.map((post) => (
-        <PostRow key={post.id} post={post} status={getPostStatus(post, now)} />
-      ))}
+      <View className="px-gutter">
+        {dayPosts.map((post) => (
+          <PostRow key={post.id} post={post} status={getPostStatus(post, now)} />
+        ))}
+      </View>
       {dayPosts.length === 0 && (
         <Text tone="tertiary" className="px-gutter py-6 text-center">
           {t("queue.calendar.emptyDay")}

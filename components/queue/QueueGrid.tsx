@@ -4,7 +4,13 @@ import { useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
 import { useBottomInset } from "@/components/ui/Screen";
-import { getCellOrigin, getDropIndex, GRID_COLUMN_COUNT, type Point, sortPostsForGrid } from "@/lib/queue/grid";
+import {
+  getCellOrigin,
+  getDropIndex,
+  GRID_COLUMN_COUNT,
+  type Point,
+  sortPostsForGrid,
+} from "@/lib/queue/grid";
 import { filterPostsByStatus, getPostStatus } from "@/lib/queue/postRules";
 import type { QueuedPost } from "@/lib/queue/records";
 import { useServices } from "@/lib/services/ServicesContext";
@@ -74,7 +80,11 @@ export function QueueGrid({ posts, now }: { posts: readonly QueuedPost[]; now: D
 
   return (
     <>
-      <GridHint canSwap={scheduledPosts.length > 1} isChoosingTarget={source !== undefined} onCancel={() => setSourceId(null)} />
+      <GridHint
+        canSwap={scheduledPosts.length > 1}
+        isChoosingTarget={source !== undefined}
+        onCancel={() => setSourceId(null)}
+      />
       <View className="flex-1">
         <FlashList
           ref={list}
@@ -93,13 +103,22 @@ export function QueueGrid({ posts, now }: { posts: readonly QueuedPost[]; now: D
               onPress={() => (source ? finishSwap(source, post) : openPost(post.id))}
               onSelect={() => setSourceId(post.id)}
               onDragStart={() => startDrag(post, index)}
-              onDragMove={(translation) => setTargetId(findDropTarget(index, translation)?.id ?? null)}
-              onDragEnd={(translation) => endDrag(post, translation ? findDropTarget(index, translation) : undefined)}
+              onDragMove={(translation) =>
+                setTargetId(findDropTarget(index, translation)?.id ?? null)
+              }
+              onDragEnd={(translation) =>
+                endDrag(post, translation ? findDropTarget(index, translation) : undefined)
+              }
             />
           )}
         />
         {source && dragOrigin && (
-          <DragPreview post={source} origin={dragOrigin} width={cellWidth} translation={dragTranslation} />
+          <DragPreview
+            post={source}
+            origin={dragOrigin}
+            width={cellWidth}
+            translation={dragTranslation}
+          />
         )}
       </View>
     </>

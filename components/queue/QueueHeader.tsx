@@ -52,13 +52,28 @@ export function QueueHeader({ profile, scheduledCount }: QueueHeaderProps): Reac
         subtitle={t("queue.scheduledCount", { count: scheduledCount })}
         actions={
           <>
-            <IconButton icon="options-outline" label={t("queue.planning.title")} onPress={() => setIsPlanningOpen(true)} />
-            <IconButton icon="duplicate-outline" label={t("queue.addSeveral")} onPress={() => router.navigate("/bulk-add")} />
-            <IconButton variant="primary" icon="add" label={t("queue.add")} onPress={() => openEditor()} />
+            <IconButton
+              icon="options-outline"
+              label={t("queue.planning.title")}
+              onPress={() => setIsPlanningOpen(true)}
+            />
+            <IconButton
+              icon="duplicate-outline"
+              label={t("queue.addSeveral")}
+              onPress={() => router.navigate("/bulk-add")}
+            />
+            <IconButton
+              variant="primary"
+              icon="add"
+              label={t("queue.add")}
+              onPress={() => openEditor()}
+            />
           </>
         }
       />
-      {isPlanningOpen && <PlanningSheet profile={profile} onClose={() => setIsPlanningOpen(false)} />}
+      {isPlanningOpen && (
+        <PlanningSheet profile={profile} onClose={() => setIsPlanningOpen(false)} />
+      )}
     </>
   );
 }

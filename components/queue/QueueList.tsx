@@ -14,7 +14,11 @@ import type { QueuedPost } from "@/lib/queue/records";
 import { ListHeading } from "./ListHeading";
 import { PostRow } from "./PostRow";
 
-function AgendaHeading({ header: { status, month, postCount } }: { header: AgendaHeader }): ReactNode {
+function AgendaHeading({
+  header: { status, month, postCount },
+}: {
+  header: AgendaHeader;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatPattern } = useFormatter();
   if (month === null) {
@@ -30,10 +34,21 @@ function DayLabel({ time, now }: { time: string; now: Date }): ReactNode {
   const isToday = isSameDay(time, now);
   return (
     <>
-      <Text isNumeric variant="section" tone={isToday ? "accent" : "primary"} maxFontSizeMultiplier={1.3}>
+      <Text
+        isNumeric
+        variant="section"
+        tone={isToday ? "accent" : "primary"}
+        maxFontSizeMultiplier={1.3}
+      >
         {formatPattern(time, "d")}
       </Text>
-      <Text variant="badge" tone={isToday ? "accent" : "tertiary"} maxFontSizeMultiplier={1.2} numberOfLines={1} className="uppercase">
+      <Text
+        variant="badge"
+        tone={isToday ? "accent" : "tertiary"}
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        className="uppercase"
+      >
         {formatPattern(time, "EEE").slice(0, 3)}
       </Text>
     </>
@@ -64,15 +79,14 @@ export function QueueList({ posts, now, header }: QueueListProps): ReactNode {
         item.type === "header" ? (
           <AgendaHeading header={item} />
         ) : (
-          <PostRow
-            post={item.post}
-            status={item.status}
-            leading={
-              <View className="w-11">
-                {item.isFirstOfDay && <DayLabel time={getPostTime(item.post)} now={now} />}
-              </View>
-            }
-          />
+          <View className="flex-row px-gutter">
+            <View aria-hidden className="w-11 pt-2">
+              {item.isFirstOfDay && <DayLabel time={getPostTime(item.post)} now={now} />}
+            </View>
+            <View className="flex-1">
+              <PostRow post={item.post} status={item.status} />
+            </View>
+          </View>
         )
       }
     />

@@ -26,12 +26,14 @@ import { useQueueTime } from "./useQueueTime";
 
 const VIEWS = ["list", "calendar", "grid"] as const;
 
+type QueueView = (typeof VIEWS)[number];
+
 function ProfileQueue({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const now = useQueueTime();
   const profileCount = useProfiles().length;
   const allPosts = useOwnerData((data) => data.posts);
-  const [view, setView] = useState<(typeof VIEWS)[number]>("list");
+  const [view, setView] = useState<QueueView>("list");
   const [isAllSelected, setIsAllSelected] = useState(false);
 
   // A grid previews one profile.
@@ -42,7 +44,8 @@ function ProfileQueue({ profile }: { profile: Profile }): ReactNode {
     [allPosts, isShowingAll, profile.id],
   );
   const hiddenDueCount =
-    filterPostsByStatus(allPosts, "due", now).length - filterPostsByStatus(posts, "due", now).length;
+    filterPostsByStatus(allPosts, "due", now).length -
+    filterPostsByStatus(posts, "due", now).length;
 
   function showAllPosts(): void {
     setView("list");
@@ -80,7 +83,10 @@ function ProfileQueue({ profile }: { profile: Profile }): ReactNode {
 
   return (
     <Screen>
-      <QueueHeader profile={profile} scheduledCount={filterPostsByStatus(posts, "scheduled", now).length} />
+      <QueueHeader
+        profile={profile}
+        scheduledCount={filterPostsByStatus(posts, "scheduled", now).length}
+      />
       <ProfileSwitcher
         isActiveProfileSelected={!isShowingAll}
         onSelect={() => setIsAllSelected(false)}
@@ -97,7 +103,11 @@ function ProfileQueue({ profile }: { profile: Profile }): ReactNode {
         }
       />
       <View className="pt-1">
-        <FilterTabs tabs={VIEWS.map((value) => ({ value, label: t(`queue.views.${value}`) }))} value={view} onChange={setView} />
+        <FilterTabs<QueueView>
+          tabs={VIEWS.map((value) => ({ value, label: t(`queue.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
       </View>
       {renderContent()}
     </Screen>
@@ -116,7 +126,10 @@ export function QueueScreen(): ReactNode {
         icon="images-outline"
         title={t("queue.empty.title")}
         message={t("queue.empty.noProfileMessage")}
-        action={{ label: t("accounts.empty.action"), onPress: () => router.navigate("/accounts/new") }}
+        action={{
+          label: t("accounts.empty.action"),
+          onPress: () => router.navigate("/accounts/new"),
+        }}
       />
     </ScrollScreen>
   );

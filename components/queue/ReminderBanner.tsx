@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-
 import { useAction } from "@/components/ui/useAction";
 
 import { QueueBanner } from "./QueueBanner";
@@ -20,7 +19,9 @@ export function ReminderBanner(): ReactNode {
   const { notificationStatus } = permissions;
 
   if (notificationStatus === "denied" || notificationStatus === "undetermined") {
-    const label = t(notificationStatus === "denied" ? "common.openSystemSettings" : "queue.permission.allow");
+    const label = t(
+      notificationStatus === "denied" ? "common.openSystemSettings" : "queue.permission.allow",
+    );
     return (
       <QueueBanner
         tone="warning"

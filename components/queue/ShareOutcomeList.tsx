@@ -9,11 +9,19 @@ import type { ShareOutcome } from "@/lib/queue/sharePost";
 import { useServices } from "@/lib/services/ServicesContext";
 
 function ResultIcon({ isSuccess }: { isSuccess: boolean }): ReactNode {
-  return isSuccess ? <Icon name="checkmark-circle" tone="success" /> : <Icon name="warning" tone="warning" />;
+  return isSuccess ? (
+    <Icon name="checkmark-circle" tone="success" />
+  ) : (
+    <Icon name="warning" tone="warning" />
+  );
 }
 
 /** What Post Now did and did not manage to do. */
-export function ShareOutcomeList({ outcome: { caption, photo } }: { outcome: ShareOutcome }): ReactNode {
+export function ShareOutcomeList({
+  outcome: { caption, photo },
+}: {
+  outcome: ShareOutcome;
+}): ReactNode {
   const { t } = useTranslation();
   const { links } = useServices();
   const settingsLink = useAction(() => links.openSystemSettings());
@@ -22,7 +30,10 @@ export function ShareOutcomeList({ outcome: { caption, photo } }: { outcome: Sha
   return (
     <RowGroup>
       {caption !== "empty" && (
-        <Row title={t(`queue.outcome.caption.${caption}`)} trailing={<ResultIcon isSuccess={caption === "copied"} />} />
+        <Row
+          title={t(`queue.outcome.caption.${caption}`)}
+          trailing={<ResultIcon isSuccess={caption === "copied"} />}
+        />
       )}
       <Row
         title={t(photo === "saved" ? "queue.outcome.photo.saved" : "queue.outcome.photo.failed")}

@@ -9,7 +9,11 @@ import { useOwnerScope } from "@/lib/storage/ownerScope";
 
 import { returnToQueue } from "./navigation";
 
-export function useMarkAsPosted(post: QueuedPost, profile: Profile, onError?: (message: string) => void): Action<[]> {
+export function useMarkAsPosted(
+  post: QueuedPost,
+  profile: Profile,
+  onError?: (message: string) => void,
+): Action<[]> {
   const { t } = useTranslation();
   const scope = useOwnerScope();
   const showToast = useShowToast();

@@ -12,10 +12,10 @@ export function usePostLabel(post: QueuedPost, status: PostStatus): string {
   const profile = useProfile(post.profileId);
   const time = getPostTime(post);
   return [
-    t(`queue.status.${status}`),
     formatWeekdayDate(time),
     formatTime(time),
-    `@${profile?.handle}`,
+    t(`queue.status.${status}`),
     getCaptionStart(post.caption) || t("queue.noCaption"),
+    `@${profile?.handle}`,
   ].join(", ");
 }

@@ -29,7 +29,11 @@ export function usePostSharing(post: QueuedPost): PostSharing {
   // The step changes once the share sheet has closed; on iOS, the app's sheet would cover it.
   const share = useAction(async () => {
     const outcome = await sharePost(scope, post);
-    setStep({ name: outcome.isInstagramInstalled ? "question" : "missingApp", outcome });
+    setStep(
+      outcome.isInstagramInstalled
+        ? { name: "question", outcome }
+        : { name: "missingApp", outcome },
+    );
   });
 
   return {

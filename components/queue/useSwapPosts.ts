@@ -11,7 +11,9 @@ export function useSwapPosts(): (firstId: string, secondId: string) => void {
   const scope = useOwnerScope();
   const showToast = useShowToast();
 
-  const undo = useAction((firstId: string, secondId: string) => swapPostTimes(scope, firstId, secondId));
+  const undo = useAction((firstId: string, secondId: string) =>
+    swapPostTimes(scope, firstId, secondId),
+  );
   const swap = useAction(async (firstId: string, secondId: string) => {
     await swapPostTimes(scope, firstId, secondId);
     scope.services.haptics.playFeedback("success");

@@ -1,6 +1,7 @@
 import { router, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 
+import { FollowQuestionHost } from "@/components/lists/FollowQuestionHost";
 import { ReminderProvider } from "@/components/queue/ReminderProvider";
 import { AccentScope } from "@/components/ui/AccentScope";
 import { useSession } from "@/lib/auth/SessionContext";
@@ -24,6 +25,7 @@ function OwnerStack({ isNewSession }: { isNewSession: boolean }): ReactNode {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>
+        <FollowQuestionHost />
       </ReminderProvider>
     </AccentScope>
   );

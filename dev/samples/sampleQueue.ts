@@ -1,13 +1,12 @@
+import type { QueuedPost } from "@/lib/queue/records";
+import type { OwnerScope } from "@/lib/storage/ownerScope";
+import type { Transaction } from "@/lib/storage/transaction";
 import { addDays } from "date-fns/addDays";
 import { addHours } from "date-fns/addHours";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfHour } from "date-fns/startOfHour";
 import { subMinutes } from "date-fns/subMinutes";
-
-import type { QueuedPost } from "@/lib/queue/records";
-import type { OwnerScope } from "@/lib/storage/ownerScope";
-import type { Transaction } from "@/lib/storage/transaction";
 
 import { loadSamplePhoto, SAMPLE_CAPTIONS, SAMPLE_PHOTO_SIZE } from "./samplePhotos";
 
@@ -75,7 +74,10 @@ async function createSamplePost(
 }
 
 /** Writes the records directly, because `addPosts` refuses times in the past. */
-export function loadSampleQueue({ services, store }: OwnerScope, profileIds: string[]): Promise<void> {
+export function loadSampleQueue(
+  { services, store }: OwnerScope,
+  profileIds: string[],
+): Promise<void> {
   const samplesByProfile = listSamplePosts(services.clock.now());
   return store.update(async (data, transaction) => {
     const posts = await Promise.all(

@@ -154,10 +154,7 @@ export function snoozePost(scope: OwnerScope, postId: string, scheduledAt: Date)
       throw new UserError("queue.errors.snoozeLimit", { limit: MAX_SNOOZE_COUNT });
     }
     assertCapacityToReschedule(data, post, now);
-    const fields = getRescheduledFields(
-      getSnoozedTime(post, now),
-      post.snoozeCount + 1,
-    );
+    const fields = getRescheduledFields(getSnoozedTime(post, now), post.snoozeCount + 1);
     return withPostFields(data, postId, fields, now);
   });
 }

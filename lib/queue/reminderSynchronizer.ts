@@ -5,9 +5,9 @@ import { reportError } from "@/lib/errors/reportError";
 import type { PermissionStatus, Reminder } from "@/lib/services/reminderScheduler";
 import type { OwnerScope } from "@/lib/storage/ownerScope";
 
+import { buildReminders } from "./buildReminders";
 import { filterPostsByStatus, findPost, isScheduledAt } from "./postRules";
 import { runWithReminderLock } from "./reminderLock";
-import { buildReminders } from "./buildReminders";
 import { watchQueue } from "./watchQueue";
 
 /**

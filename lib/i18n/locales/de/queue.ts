@@ -1,1 +1,142 @@
-export const queue = {};
+export const queue = {
+  add: "Beitrag hinzufügen",
+  addSeveral: "Mehrere Fotos hinzufügen",
+  allProfiles: "Alle",
+  allProfilesLabel: "Alle Profile",
+  later: "Später",
+  noCaption: "Kein Bildtext",
+  scheduledCount_one: "{{count, number}} geplant",
+  scheduledCount_other: "{{count, number}} geplant",
+  postCount_one: "{{count, number}} Beitrag",
+  postCount_other: "{{count, number}} Beiträge",
+  snoozed: "Nächste Erinnerung für @{{handle}}: {{time}}",
+  today: "Heute",
+  views: {
+    list: "Liste",
+    calendar: "Kalender",
+    grid: "Raster",
+  },
+  status: {
+    due: "Fällig",
+    scheduled: "Geplant",
+    posted: "Gepostet",
+  },
+  sections: {
+    due: "Jetzt posten",
+    posted: "Gepostet · {{month}}",
+  },
+  empty: {
+    title: "Keine Fotos geplant.",
+    message: "Wähle ein Foto und eine Zeit. Rollcue erinnert dich ans Posten.",
+    action: "Foto planen",
+    noProfileMessage: "Füge das Profil hinzu, auf dem du postest, und plane dann seine Fotos.",
+  },
+  planning: {
+    title: "Planungshilfen",
+    postingTimes: "Posting-Zeiten",
+    postingTimesHint: "Tage und Zeiten, zu denen du meist postest",
+    hashtagSets: "Hashtag-Sets",
+    hashtagSetsHint: "Deine üblichen Hashtags mit einem Tipp",
+  },
+  banners: {
+    notificationsOff: "Mitteilungen sind aus",
+    inAppOnly: "Erinnerungen erscheinen nur in der App.",
+    inexact: "Erinnerungen können sich verspäten, bis du Rollcue Wecker erlaubst.",
+    failed: "Eine Erinnerung konnte nicht gestellt werden. Deine Beiträge sind gespeichert.",
+    dueElsewhere_one: "{{count, number}} Beitrag ist in einem anderen Profil fällig.",
+    dueElsewhere_other: "{{count, number}} Beiträge sind in anderen Profilen fällig.",
+    showAll: "Alle Profile zeigen",
+  },
+  calendar: {
+    week: {
+      previous: "Vorige Woche",
+      next: "Nächste Woche",
+      toggle: "Ganzen Monat zeigen",
+    },
+    month: {
+      previous: "Voriger Monat",
+      next: "Nächster Monat",
+      toggle: "Eine Woche zeigen",
+    },
+    emptyDay: "Keine Beiträge an diesem Tag.",
+    add: "Beitrag für diesen Tag planen",
+  },
+  grid: {
+    hint: "Halte ein geplantes Foto und zieh es auf ein anderes, um die Zeiten zu tauschen.",
+    previewHint: "So wird dein Profil aussehen, das Neueste zuerst.",
+    chooseTarget: "Zieh es oder tippe auf das andere Foto.",
+    swap: "Zeit mit anderem Beitrag tauschen",
+    swapped: "Zeiten getauscht.",
+  },
+  post: {
+    title: "Jetzt posten",
+    photoLabel: "Das Foto des Beitrags",
+    checkProfile: "Prüfe, ob Instagram auf @{{handle}} steht",
+    share: "Text kopieren & öffnen",
+    reschedule: "Neu planen",
+    options: "Beitragsoptionen",
+    edit: "Beitrag bearbeiten",
+    copy: "In anderes Profil kopieren",
+    queueAgain: "Erneut planen",
+    markPosted: "Als gepostet markieren",
+    markedPosted: "Auf @{{handle}} als gepostet markiert.",
+    delete: "Beitrag löschen",
+    deleteTitle: "Diesen Beitrag löschen?",
+    deleteMessage:
+      "Foto und Bildtext für @{{handle}} werden aus Rollcue entfernt. Auf Instagram ändert sich nichts.",
+    missingTitle: "Diesen Beitrag gibt es nicht mehr",
+    missingMessage: "Er wurde gelöscht, oder sein Profil wurde entfernt.",
+    missingAction: "Zur Planung",
+  },
+  question: {
+    title: "Gepostet?",
+    message: "Ist dieses Foto jetzt auf @{{handle}}?",
+    yes: "Ja",
+  },
+  outcome: {
+    caption: {
+      copied: "Bildtext kopiert",
+      failed: "Bildtext nicht kopiert",
+    },
+    photo: {
+      saved: "Foto in der Galerie gesichert",
+      failed: "Foto nicht in der Galerie gesichert",
+      denied: "Tippe, um es in den Handy-Einstellungen zu erlauben.",
+    },
+  },
+  noApp: {
+    title: "Instagram ist nicht installiert",
+    message: "Du kannst über die Website posten. Melde dich dort als @{{handle}} an.",
+    open: "instagram.com öffnen",
+    skip: "Überspringen",
+  },
+  permission: {
+    title: "Lass dich rechtzeitig erinnern",
+    message:
+      "Dein Beitrag ist gespeichert. Erlaube Mitteilungen, damit Rollcue dich ans Posten erinnern kann. Etwas anderes schickt es nicht.",
+    allow: "Mitteilungen erlauben",
+    notNow: "Jetzt nicht",
+    exactTitle: "Erinnerungen auf die Minute",
+    exactMessage:
+      "Android kann Erinnerungen verzögern, um Akku zu sparen. Aktiviere „Wecker und Erinnerungen“ für Rollcue, damit sie pünktlich kommen.",
+  },
+  reminder: {
+    channelName: "Erinnerungen an Beiträge",
+    title: "Zeit, auf @{{handle}} zu posten",
+    bodyWithoutCaption: "Dein Foto ist bereit. Tippe, um es zu posten.",
+  },
+  errors: {
+    timeTooEarly: "Wähle eine Zeit, die mindestens {{minutes}} Minuten in der Zukunft liegt.",
+    timeTooLate: "Wähle eine Zeit in den nächsten {{days}} Tagen.",
+    captionTooLong: "Ein Bildtext hat höchstens {{limit, number}} Zeichen.",
+    limitReached:
+      "Du kannst bis zu {{limit}} Beiträge gleichzeitig planen. Poste oder lösche zuerst einen.",
+    limitExceeded:
+      "Du kannst bis zu {{limit}} Beiträge gleichzeitig planen. Es ist noch Platz für {{availableCount}}.",
+    profileMissing: "Dieses Profil wurde entfernt. Wähle ein anderes.",
+    postMissing: "Dieser Beitrag wurde gelöscht.",
+    alreadyPosted: "Dieser Beitrag ist schon als gepostet markiert.",
+    snoozeLimit: "Du hast das {{limit}}-mal verschoben. Poste jetzt oder wähle eine neue Zeit.",
+    swapUnscheduled: "Nur geplante Beiträge können ihre Zeiten tauschen.",
+  },
+};

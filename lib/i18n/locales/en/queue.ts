@@ -9,7 +9,7 @@ export const queue = {
   scheduledCount_other: "{{count, number}} scheduled",
   postCount_one: "{{count, number}} post",
   postCount_other: "{{count, number}} posts",
-  snoozed: "Next reminder for @{{handle}}: {{time}}.",
+  snoozed: "Next reminder for @{{handle}}: {{time}}",
   today: "Today",
   views: { list: "List", calendar: "Calendar", grid: "Grid" },
   status: { due: "Due", scheduled: "Scheduled", posted: "Posted" },
