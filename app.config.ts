@@ -93,6 +93,7 @@ export default function createConfig(): ExpoConfig {
       "./plugins/withAndroidBackup.ts",
       "./plugins/withInstagramQuery.ts",
       "./plugins/withStorageLimit.ts",
+      "./plugins/withoutBackgroundFetch.ts",
     ],
   };
 }

@@ -67,6 +67,10 @@ describe("iOS", () => {
     expect(config._internal.modResults.ios.entitlements).not.toHaveProperty("aps-environment");
   });
 
+  test("has no background mode", () => {
+    expect(infoPlist).not.toHaveProperty("UIBackgroundModes");
+  });
+
   test("may query the instagram scheme", () => {
     expect(infoPlist.LSApplicationQueriesSchemes).toContain("instagram");
   });
