@@ -9,7 +9,26 @@ import { ptBR } from "date-fns/locale/pt-BR";
 
 import type { Language } from "./languages";
 
-const DATE_LOCALES: Record<Language, Locale> = { en: enUS, es, "pt-BR": ptBR, fr, de };
+/** date-fns abbreviates a Portuguese weekday to "domingo". Its "short" width is "dom". */
+const ptBRWithShortWeekdays: Locale = {
+  ...ptBR,
+  localize: {
+    ...ptBR.localize,
+    day: (day, options) =>
+      ptBR.localize.day(
+        day,
+        options?.width === "abbreviated" ? { ...options, width: "short" } : options,
+      ),
+  },
+};
+
+const DATE_LOCALES: Record<Language, Locale> = {
+  en: enUS,
+  es,
+  "pt-BR": ptBRWithShortWeekdays,
+  fr,
+  de,
+};
 
 /** date-fns has no localized pattern for a day and month without the year. */
 const DAY_MONTH_PATTERNS: Record<Language, string> = {
