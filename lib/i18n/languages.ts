@@ -13,3 +13,12 @@ export function matchLanguage(languageTags: readonly string[]): Language {
   );
   return matches[0] ?? "en";
 }
+
+/** Each language's name for itself, which its speakers recognize whatever the app's language. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  es: "Español",
+  "pt-BR": "Português (Brasil)",
+  fr: "Français",
+  de: "Deutsch",
+};

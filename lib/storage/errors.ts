@@ -20,9 +20,12 @@ export class StorageWriteError extends Error {
   }
 }
 
-export async function guardWrite(target: string, write: () => Promise<void>): Promise<void> {
+export async function guardWrite<Result>(
+  target: string,
+  write: () => Promise<Result>,
+): Promise<Result> {
   try {
-    await write();
+    return await write();
   } catch (cause) {
     throw new StorageWriteError(target, { cause });
   }
