@@ -2,19 +2,22 @@ import { Stack } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 
+import { RecoveryScreen } from "@/components/settings/RecoveryScreen";
 import { useSession, useSessionStore } from "@/lib/auth/SessionContext";
-
-import { UnexpectedErrorScreen } from "./UnexpectedErrorScreen";
+import { reportError } from "@/lib/errors/reportError";
+import { useServices } from "@/lib/services/ServicesContext";
 
 /** Keeps the splash screen until the stored session decides which screen comes first. */
 export function RootNavigator(): ReactNode {
   const { restoreSession } = useSessionStore();
+  const { sharing } = useServices();
   const session = useSession();
   const isLoading = session.status === "loading";
 
   useEffect(() => {
-    void restoreSession();
-  }, [restoreSession]);
+    // Exports and picked photos pile up in the cache. At launch, no screen is using one.
+    void sharing.removeTemporaryFiles().catch(reportError).then(restoreSession);
+  }, [restoreSession, sharing]);
 
   useEffect(() => {
     if (!isLoading) {
@@ -26,7 +29,7 @@ export function RootNavigator(): ReactNode {
     return null;
   }
   if (session.status === "failed") {
-    return <UnexpectedErrorScreen onRetry={restoreSession} />;
+    return <RecoveryScreen owner={session.owner} error={session.error} />;
   }
   return (
     <Stack screenOptions={{ headerShown: false, animation: "fade" }}>

@@ -4,13 +4,19 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { createAuthApi } from "@/lib/api/authApi";
 import type { Owner, Session } from "@/lib/api/types";
 import { reportError } from "@/lib/errors/reportError";
+import { clearReminders } from "@/lib/queue/clearReminders";
 import type { Services } from "@/lib/services/services";
 import { guardWrite } from "@/lib/storage/errors";
 import { idSchema } from "@/lib/storage/fields";
 import { SESSION_KEY } from "@/lib/storage/keys";
+import { eraseOwnerData } from "@/lib/storage/ownerReset";
 import type { OwnerScope } from "@/lib/storage/ownerScope";
 import { openOwnerStore } from "@/lib/storage/ownerStore";
-import { readVersionedRecord, writeVersionedRecord } from "@/lib/storage/versionedRecord";
+import {
+  readVersionedRecord,
+  removeVersionedRecord,
+  writeVersionedRecord,
+} from "@/lib/storage/versionedRecord";
 
 export type SessionState =
   | { status: "loading" }
@@ -24,6 +30,8 @@ export interface SessionStore extends Omit<StoreApi<SessionState>, "setState"> {
   startSession(session: Session): Promise<void>;
   /** Keeps the owner's data. Works offline. */
   endSession(): Promise<void>;
+  /** Erases the owner's data on this phone, then ends the session. Works offline. */
+  eraseDataAndEndSession(ownerId: string): Promise<void>;
 }
 
 const ownerSchema = z.object({ id: idSchema, email: z.string(), createdAt: z.string() });
@@ -69,17 +77,46 @@ export function createSessionStore(services: Services): SessionStore {
     }
   }
 
+  async function restoreSession(): Promise<void> {
+    const session = await loadSession(false);
+    setState(session, true);
+    if (session.status === "signedOut") {
+      // The process can end between a sign-out's commit and its removal of the reminders.
+      await clearReminders(services).catch(reportError);
+    }
+  }
+
+  /**
+   * `eraseData` runs while the owner is still signed in, so that the next launch opens the owner's
+   * store and completes an interrupted erasure.
+   */
+  async function closeSession(eraseData?: () => Promise<void>): Promise<void> {
+    const session = readableStore.getState();
+    try {
+      if (session.status === "signedIn") {
+        await session.scope.store.close();
+      }
+      await eraseData?.();
+      await removeVersionedRecord(keyValueStorage, SESSION_KEY);
+    } catch (error) {
+      // The owner stays signed in, and needs an open store again.
+      await restoreSession();
+      throw error;
+    }
+    await revokeToken().catch(reportError);
+    await services.sharing.removeTemporaryFiles().catch(reportError);
+    setState({ status: "signedOut" }, true);
+    await clearReminders(services).catch(reportError);
+  }
+
   return {
     ...readableStore,
-    restoreSession: async () => setState(await loadSession(false), true),
+    restoreSession,
     async startSession(session) {
       await saveSession(services, session);
       setState(await loadSession(true), true);
     },
-    async endSession() {
-      await guardWrite(SESSION_KEY, () => keyValueStorage.removeMany([SESSION_KEY]));
-      await revokeToken().catch(reportError);
-      setState({ status: "signedOut" }, true);
-    },
+    endSession: () => closeSession(),
+    eraseDataAndEndSession: (ownerId) => closeSession(() => eraseOwnerData(services, ownerId)),
   };
 }
