@@ -45,17 +45,17 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
       aria-checked={isSelected}
       aria-label={`${formatWeekdayDate(day)}, ${t("queue.postCount", { count: posts.length })}`}
       feedback="selection"
-      className="h-12 flex-1 items-center"
+      className="h-[50px] flex-1 items-center"
       onPress={() => onSelect(day)}
     >
       <View
-        className={`size-[34px] items-center justify-center rounded-full ${isSelected ? "bg-accent-400" : unselectedClass}`}
+        className={`size-8 items-center justify-center rounded-full ${isSelected ? "bg-accent-400" : unselectedClass}`}
       >
         <Text isNumeric variant="row" tone={getNumberTone(props)} maxFontSizeMultiplier={1.3}>
           {formatPattern(day, "d")}
         </Text>
       </View>
-      <View className="h-3 flex-row items-center gap-0.5">
+      <View className="h-2.5 flex-row items-center gap-0.5">
         {posts.slice(0, MAX_DOT_COUNT).map((post) => (
           <ProfileDot key={post.id} profileId={post.profileId} />
         ))}

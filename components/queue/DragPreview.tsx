@@ -23,7 +23,10 @@ export function DragPreview({ post, origin, width, translation }: DragPreviewPro
     return { transform: [{ translateX: x }, { translateY: y }, { scale: 0.8 }] };
   });
   return (
-    <Animated.View style={[styles.preview, { left: origin.x, top: origin.y, width }, motionStyle]}>
+    <Animated.View
+      testID="drag-preview"
+      style={[styles.preview, { left: origin.x, top: origin.y, width }, motionStyle]}
+    >
       <PostThumbnail post={post} className="flex-1 rounded-thumbnail border-2 border-white" />
     </Animated.View>
   );

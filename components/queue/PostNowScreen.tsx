@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -70,13 +71,15 @@ export function PostNowScreen({
       <Text variant="detail" tone="secondary" className="pb-1 text-center">
         {t("queue.post.checkProfile", { handle: profile.handle })}
       </Text>
-      <Button
-        icon="share-outline"
-        label={t("queue.post.share")}
-        isBusy={share.isPending}
-        onPress={share.run}
-      />
-      {status === "due" && <LaterButton post={post} />}
+      <View className="flex-row gap-2">
+        {status === "due" && <LaterButton post={post} />}
+        <Button
+          label={t("queue.post.share")}
+          isBusy={share.isPending}
+          className="flex-1"
+          onPress={share.run}
+        />
+      </View>
     </>
   );
 

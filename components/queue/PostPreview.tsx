@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
@@ -11,7 +11,6 @@ import type { Profile } from "@/lib/profiles/records";
 import { getPostTime, type PostStatus } from "@/lib/queue/postRules";
 import type { QueuedPost } from "@/lib/queue/records";
 import { useOwnerScope } from "@/lib/storage/ownerScope";
-import { GUTTER } from "@/lib/theme/metrics";
 
 import { StatusBadge } from "./StatusBadge";
 
@@ -29,13 +28,13 @@ export function PostPreview({ post, profile, status }: PostPreviewProps): ReactN
   const { t } = useTranslation();
   const { formatTime, formatWeekdayDate } = useFormatter();
   const { store } = useOwnerScope();
-  const window = useWindowDimensions();
-  const { crop, imageName } = post.photo;
-  const fullHeight = ((window.width - 2 * GUTTER) * crop.height) / crop.width;
+  const windowHeight = useWindowDimensions().height;
+  const { crop, imageName, thumbnailName } = post.photo;
   const time = getPostTime(post);
 
   return (
-    <Card>
+    // Focusable, so that a hardware keyboard can scroll a long caption.
+    <Card tabIndex={0}>
       <View className="flex-row items-center gap-2.5 px-3.5 py-2.5">
         <Avatar isFilled handle={profile.handle} accent={profile.accent} size={36} />
         <View className="flex-1">
@@ -48,13 +47,25 @@ export function PostPreview({ post, profile, status }: PostPreviewProps): ReactN
         </View>
         <StatusBadge status={status} />
       </View>
-      <View className="bg-black">
+      <View className="overflow-hidden bg-black">
+        {/* Fills the sides of a photo that is limited by its height. */}
+        <Image
+          aria-hidden
+          accessibilityLabel=""
+          source={{ uri: store.getImageUri(thumbnailName) }}
+          blurRadius={30}
+          style={[StyleSheet.absoluteFill, { opacity: 0.5 }]}
+        />
         <Image
           accessible
           accessibilityLabel={t("queue.post.photoLabel")}
           source={{ uri: store.getImageUri(imageName) }}
           contentFit="contain"
-          style={{ height: Math.min(fullHeight, window.height * MAX_PHOTO_HEIGHT_FRACTION) }}
+          style={{
+            aspectRatio: crop.width / crop.height,
+            width: "100%",
+            maxHeight: windowHeight * MAX_PHOTO_HEIGHT_FRACTION,
+          }}
         />
       </View>
       <Text selectable tone={post.caption ? "primary" : "tertiary"} className="px-3.5 py-3">

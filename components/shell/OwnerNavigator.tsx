@@ -24,6 +24,8 @@ function OwnerStack({ isNewSession }: { isNewSession: boolean }): ReactNode {
       <ReminderProvider>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="editor" options={{ presentation: "modal" }} />
+          <Stack.Screen name="bulk-add" options={{ presentation: "modal" }} />
         </Stack>
         <FollowQuestionHost />
       </ReminderProvider>

@@ -68,7 +68,7 @@ function BlurredTabs({ badges }: TabBarProps): ReactNode {
         tabBarInactiveTintColor: COLORS.tertiary,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { fontFamily: "System", fontSize: 11, fontWeight: "600" },
-        tabBarBadgeStyle: { backgroundColor: COLORS.danger, color: COLORS.inverse },
+        tabBarBadgeStyle: styles.badge,
         tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
         tabBarBackground: () => <TabBarBackground />,
       }}
@@ -103,5 +103,13 @@ export function TabNavigator(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  badge: {
+    backgroundColor: COLORS.warning,
+    color: COLORS.inverse,
+    fontFamily: "System",
+    fontSize: 11,
+    fontWeight: "700",
+    end: -8,
+  },
   tabBar: { position: "absolute", borderTopWidth: 0, elevation: 0, paddingTop: 2 },
 });

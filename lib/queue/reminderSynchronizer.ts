@@ -59,11 +59,14 @@ export function createReminderSynchronizer(scope: OwnerScope, t: TFunction): Rem
   }
 
   /** One failure does not keep the other reminders from being scheduled. */
-  async function scheduleMissingReminders(pendingIds: Set<string>): Promise<void> {
+  async function scheduleMissingReminders(
+    required: Reminder[],
+    pendingIds: Set<string>,
+  ): Promise<void> {
     const previousSignatures = signaturesById;
     signaturesById = new Map();
     const errors: unknown[] = [];
-    for (const reminder of buildReminders(store, clock.now(), t)) {
+    for (const reminder of required) {
       // An alarm keeps the precision that was permitted when it was scheduled.
       const signature = JSON.stringify([reminder, statusStore.getState().canScheduleExactly]);
       const isPending = pendingIds.has(reminder.id);
@@ -81,7 +84,6 @@ export function createReminderSynchronizer(scope: OwnerScope, t: TFunction): Rem
     }
   }
 
-  /** A due post keeps its pending reminder, because the system may be about to deliver it. */
   async function synchronizePending(): Promise<void> {
     const permission = await reminders.permissionStatus();
     setState({ permission, canScheduleExactly: await reminders.canScheduleExactly() });
@@ -89,16 +91,20 @@ export function createReminderSynchronizer(scope: OwnerScope, t: TFunction): Rem
       channelName: t("queue.reminder.channelName"),
       snoozeAction: t("queue.later"),
     });
+    const now = clock.now();
+    const required = buildReminders(store, now, t);
     const pendingIds = new Set<string>();
     for (const reminder of await reminders.listPending()) {
-      if (isObsolete(reminder)) {
-        await reminders.cancel(reminder.id);
-      } else {
+      // A due post keeps its pending reminder, because the system may be about to deliver it.
+      const isNeeded = reminder.at <= now || required.some(({ id }) => id === reminder.id);
+      if (isNeeded && !isObsolete(reminder)) {
         pendingIds.add(reminder.id);
+      } else {
+        await reminders.cancel(reminder.id);
       }
     }
     if (permission === "granted") {
-      await scheduleMissingReminders(pendingIds);
+      await scheduleMissingReminders(required, pendingIds);
     }
   }
 

@@ -1,5 +1,5 @@
-import type { Language } from "@/lib/i18n/languages";
 import { createI18n } from "@/lib/i18n/createI18n";
+import type { Language } from "@/lib/i18n/languages";
 import { runWithReminderLock } from "@/lib/queue/reminderLock";
 import { createReminderSynchronizer } from "@/lib/queue/reminderSynchronizer";
 

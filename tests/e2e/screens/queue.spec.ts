@@ -1,5 +1,6 @@
 import { MAX_SNOOZE_COUNT, SNOOZE_MINUTES } from "@/lib/queue/postRules";
 
+import { choosePhoto } from "../support/editor";
 import { type App, expect } from "../support/fixtures";
 import {
   getPosts,
@@ -32,6 +33,16 @@ defineScreenState("queue-notifications-denied", async (app) => {
   await openQueue(app);
   await setNotificationPermission(app, "denied");
   await expect(app.getText(app.t("queue.banners.inAppOnly"))).toBeVisible();
+});
+
+defineScreenState("queue-permission-request", async (app) => {
+  await app.launchSignedIn("/queue", { hasRelations: false, hasPosts: false });
+  await setNotificationPermission(app, "undetermined");
+  await app.getButton(app.t("queue.add")).click();
+  await choosePhoto(app);
+  await app.getButton(app.t("common.save")).click();
+  await expect(app.getText(app.t("queue.permission.title"))).toBeVisible();
+  await expect(app.page).toHaveURL("/queue");
 });
 
 defineScreenState("queue-planning", async (app) => {

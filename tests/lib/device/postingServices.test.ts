@@ -6,8 +6,12 @@ import { Platform } from "react-native";
 
 import { createPostingServices } from "@/lib/device/postingServices";
 
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
-jest.mock("expo-media-library", () => ({ requestPermissionsAsync: jest.fn(), Asset: { create: jest.fn() } }));
+jest.mock("expo-media-library", () => ({
+  requestPermissionsAsync: jest.fn(),
+  Asset: { create: jest.fn() },
+}));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 // The automatic mock keeps the package's constants, and has only the functions that it exports.
 jest.mock("expo-notifications");
@@ -31,7 +35,9 @@ const removeSubscription = jest.fn();
 beforeEach(() => {
   jest.resetAllMocks();
   Notifications.getPermissionsAsync.mockResolvedValue({ status: "granted", granted: true });
-  Notifications.addNotificationResponseReceivedListener.mockReturnValue({ remove: removeSubscription });
+  Notifications.addNotificationResponseReceivedListener.mockReturnValue({
+    remove: removeSubscription,
+  });
   Notifications.registerTaskAsync.mockResolvedValue(null);
   services = createPostingServices();
   reminders = services.reminders;
@@ -51,7 +57,12 @@ describe("schedule", () => {
   });
 
   test("shows the title, body and image, with a sound", async () => {
-    const expected = { title: PAYLOAD.title, body: PAYLOAD.body, image: PAYLOAD.imageUri, sound: true };
+    const expected = {
+      title: PAYLOAD.title,
+      body: PAYLOAD.body,
+      image: PAYLOAD.imageUri,
+      sound: true,
+    };
 
     expect((await getScheduledRequest()).content).toMatchObject(expected);
   });
@@ -87,7 +98,9 @@ describe("setLabels", () => {
   test("creates a high-importance channel on Android", () => {
     const channel = { name: "Post reminders", importance: Notifications.AndroidImportance.HIGH };
 
-    expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(isAndroid ? [["reminders", channel]] : []);
+    expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
+      isAndroid ? [["reminders", channel]] : [],
+    );
   });
 
   test("makes the snooze action open the app only on iOS", () => {
@@ -141,7 +154,10 @@ test("listPending returns what was scheduled", async () => {
 
 test("listDelivered skips notifications that are not reminders", async () => {
   const summary = { identifier: "summary", content: { data: null } };
-  Notifications.getPresentedNotificationsAsync.mockResolvedValue([{ request: summary }, { request: REQUEST }]);
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: summary },
+    { request: REQUEST },
+  ]);
 
   expect(await reminders.listDelivered()).toEqual([REMINDER]);
 });
@@ -180,7 +196,10 @@ describe.each([
   });
 
   test("leaves the other action's response for its subscriber", () => {
-    Notifications.getLastNotificationResponse.mockReturnValue({ ...response, actionIdentifier: otherActionIdentifier });
+    Notifications.getLastNotificationResponse.mockReturnValue({
+      ...response,
+      actionIdentifier: otherActionIdentifier,
+    });
 
     reminders[method](handler);
 
@@ -201,14 +220,18 @@ describe("onBackgroundSnooze", () => {
   beforeEach(() => reminders.onBackgroundSnooze(handler));
 
   test("registers a task only on Android", () => {
-    expect(Notifications.registerTaskAsync.mock.calls).toEqual(isAndroid ? [[defineTask.mock.lastCall[0]]] : []);
+    expect(Notifications.registerTaskAsync.mock.calls).toEqual(
+      isAndroid ? [[defineTask.mock.lastCall[0]]] : [],
+    );
   });
 
   if (isAndroid) {
     /** The data has the shape that NotificationSerializer.java gives it. */
     function runTask() {
       const request = { identifier: REMINDER.id, content: { dataString: JSON.stringify(DATA) } };
-      return defineTask.mock.lastCall[1]({ data: { actionIdentifier: "snooze", notification: { request } } });
+      return defineTask.mock.lastCall[1]({
+        data: { actionIdentifier: "snooze", notification: { request } },
+      });
     }
 
     test("handles the action once the app has unmounted", async () => {

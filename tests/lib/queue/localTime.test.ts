@@ -7,7 +7,13 @@ import { snoozePost } from "@/lib/queue/postCommands";
 import { validateScheduledAt } from "@/lib/queue/postRules";
 import { watchQueue } from "@/lib/queue/watchQueue";
 import { addTestPost, getTestPost } from "@/tests/support/posts";
-import { advanceClock, getPendingTimes, openQueueScope, START_TIME, startSynchronizer } from "@/tests/support/reminders";
+import {
+  advanceClock,
+  getPendingTimes,
+  openQueueScope,
+  START_TIME,
+  startSynchronizer,
+} from "@/tests/support/reminders";
 import { addTestProfile, openTestScope, type TestScope } from "@/tests/support/scope";
 
 const { formatTime } = createFormatter("en", true);

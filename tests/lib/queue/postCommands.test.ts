@@ -1,8 +1,21 @@
-import { addPosts, deletePost, editPost, markPostAsPosted, snoozePost, swapPostTimes } from "@/lib/queue/postCommands";
+import {
+  addPosts,
+  deletePost,
+  editPost,
+  markPostAsPosted,
+  snoozePost,
+  swapPostTimes,
+} from "@/lib/queue/postCommands";
 import { getPostStatus } from "@/lib/queue/postRules";
 import type { QueuedPost } from "@/lib/queue/records";
 import { StorageWriteError } from "@/lib/storage/errors";
-import { addTestPost, createPostInput, createTestPhoto, getTestPost, getTimeAhead } from "@/tests/support/posts";
+import {
+  addTestPost,
+  createPostInput,
+  createTestPhoto,
+  getTestPost,
+  getTimeAhead,
+} from "@/tests/support/posts";
 import { advanceClock, openQueueScope } from "@/tests/support/reminders";
 import { addTestProfile, fillDisk, type TestScope } from "@/tests/support/scope";
 
@@ -24,7 +37,10 @@ function listImages() {
 }
 
 function addScheduledPosts(count: number, targetProfileId = profileId) {
-  return addPosts(scope, Array.from({ length: count }, () => createPostInput(scope, targetProfileId)));
+  return addPosts(
+    scope,
+    Array.from({ length: count }, () => createPostInput(scope, targetProfileId)),
+  );
 }
 
 async function addDuePost() {
@@ -76,7 +92,9 @@ describe("addPosts", () => {
   });
 
   test("refuses a profile that was removed", async () => {
-    await expect(addTestPost(scope, "removed")).rejects.toMatchObject(createRefusal("profileMissing"));
+    await expect(addTestPost(scope, "removed")).rejects.toMatchObject(
+      createRefusal("profileMissing"),
+    );
   });
 
   test("saves a repeated ID once", async () => {
@@ -199,7 +217,9 @@ describe("editPost", () => {
     const expected = await listImages();
     fillDisk(scope.services);
 
-    await expect(editFields(post, { createPhoto: createTestPhoto })).rejects.toThrow(StorageWriteError);
+    await expect(editFields(post, { createPhoto: createTestPhoto })).rejects.toThrow(
+      StorageWriteError,
+    );
 
     expect(await listImages()).toEqual(expected);
   });
@@ -270,7 +290,9 @@ test("a post becomes due exactly at its time", async () => {
   const post = await addTestPost(scope, profileId);
   const dueTimestamp = Date.parse(post.scheduledAt);
 
-  const actual = [dueTimestamp - 1, dueTimestamp].map((time) => getPostStatus(post, new Date(time)));
+  const actual = [dueTimestamp - 1, dueTimestamp].map((time) =>
+    getPostStatus(post, new Date(time)),
+  );
 
   expect(actual).toEqual(["scheduled", "due"]);
 });

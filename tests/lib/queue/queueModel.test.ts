@@ -2,12 +2,31 @@ import fc from "fast-check";
 
 import { createFakePhotoUri } from "@/dev/fakes/imageProcessor";
 import { UserError } from "@/lib/errors/UserError";
-import { createDraftPhoto, type DraftPhoto, getDraftPhoto, storePhoto } from "@/lib/photos/draftPhoto";
+import {
+  createDraftPhoto,
+  type DraftPhoto,
+  getDraftPhoto,
+  storePhoto,
+} from "@/lib/photos/draftPhoto";
 import { removeProfile } from "@/lib/profiles/profileCommands";
-import { addPosts, deletePost, editPost, markPostAsPosted, type PostInput, snoozePost, swapPostTimes } from "@/lib/queue/postCommands";
+import {
+  addPosts,
+  deletePost,
+  editPost,
+  markPostAsPosted,
+  type PostInput,
+  snoozePost,
+  swapPostTimes,
+} from "@/lib/queue/postCommands";
 import { listQueueImages } from "@/lib/queue/records";
 import { createPostInput, getTestPost, getTimeAhead } from "@/tests/support/posts";
-import { advanceClock, getPendingTimes, openQueueScope, startSynchronizer, waitForSynchronization } from "@/tests/support/reminders";
+import {
+  advanceClock,
+  getPendingTimes,
+  openQueueScope,
+  startSynchronizer,
+  waitForSynchronization,
+} from "@/tests/support/reminders";
 import { addTestProfile, restartScope, type TestScope } from "@/tests/support/scope";
 
 const SEED = 20270113;
@@ -55,7 +74,11 @@ class QueueSimulation {
   private createPhotoWriter(draft?: DraftPhoto): PostInput["createPhoto"] {
     const { imageProcessor } = this.scope.services;
     return async (transaction) =>
-      storePhoto(imageProcessor, transaction, draft ?? (await createDraftPhoto(imageProcessor, createFakePhotoUri())));
+      storePhoto(
+        imageProcessor,
+        transaction,
+        draft ?? (await createDraftPhoto(imageProcessor, createFakePhotoUri())),
+      );
   }
 
   /** Expects `command` to be refused unless `isPermitted`, and otherwise updates the model. */
@@ -79,7 +102,13 @@ class QueueSimulation {
     const isPermitted = minutesAhead >= 2 && count <= this.getCapacity();
     await this.applyCommand(addPosts(this.scope, inputs), isPermitted, () => {
       for (const { id, scheduledAt } of inputs) {
-        this.posts.push({ id, profileId, timestamp: scheduledAt.getTime(), snoozeCount: 0, isPosted: false });
+        this.posts.push({
+          id,
+          profileId,
+          timestamp: scheduledAt.getTime(),
+          snoozeCount: 0,
+          isPosted: false,
+        });
       }
     });
   }
@@ -92,7 +121,12 @@ class QueueSimulation {
     }
   }
 
-  async edit(index: number, profileIndex: number, minutesAhead: number | null, hasNewPhoto: boolean) {
+  async edit(
+    index: number,
+    profileIndex: number,
+    minutesAhead: number | null,
+    hasNewPhoto: boolean,
+  ) {
     const post = this.getPost(index);
     if (!post) {
       return;
@@ -197,7 +231,9 @@ class QueueSimulation {
     expect(actualPosts).toEqual(this.posts);
 
     const expectedTimes = Object.fromEntries(
-      this.posts.filter((post) => this.isScheduled(post)).map((post) => [post.id, new Date(post.timestamp).toISOString()]),
+      this.posts
+        .filter((post) => this.isScheduled(post))
+        .map((post) => [post.id, new Date(post.timestamp).toISOString()]),
     );
     // No other reminder exists, and with the permission none is missing.
     expect(expectedTimes).toMatchObject(getPendingTimes(this.scope));
@@ -205,7 +241,9 @@ class QueueSimulation {
       expect(getPendingTimes(this.scope)).toEqual(expectedTimes);
     }
 
-    const dueIds = this.posts.filter((post) => !post.isPosted && !this.isScheduled(post)).map((post) => post.id);
+    const dueIds = this.posts
+      .filter((post) => !post.isPosted && !this.isScheduled(post))
+      .map((post) => post.id);
     expect(dueIds).toEqual(expect.arrayContaining([...services.reminders.system.delivered.keys()]));
     expect(services.appBadge.count).toBe(dueIds.length);
 
@@ -239,20 +277,26 @@ const step = fc.oneof(
 );
 
 test("posts, reminders, the badge and images agree with the model after every step", async () => {
-  const property = fc.asyncProperty(fc.array(step, { maxLength: 60, size: "max" }), async (steps) => {
-    const { scope, profileId } = await openQueueScope();
-    const otherProfileIds = [await addTestProfile(scope, "shop"), await addTestProfile(scope, "trails")];
-    const simulation = new QueueSimulation(scope, [profileId, ...otherProfileIds]);
-    try {
-      await simulation.restart(false);
-      for (const [name, ...parameters] of steps) {
-        await simulation[name](...parameters);
-        await simulation.checkInvariants();
+  const property = fc.asyncProperty(
+    fc.array(step, { maxLength: 60, size: "max" }),
+    async (steps) => {
+      const { scope, profileId } = await openQueueScope();
+      const otherProfileIds = [
+        await addTestProfile(scope, "shop"),
+        await addTestProfile(scope, "trails"),
+      ];
+      const simulation = new QueueSimulation(scope, [profileId, ...otherProfileIds]);
+      try {
+        await simulation.restart(false);
+        for (const [name, ...parameters] of steps) {
+          await simulation[name](...parameters);
+          await simulation.checkInvariants();
+        }
+      } finally {
+        simulation.stop();
       }
-    } finally {
-      simulation.stop();
-    }
-  });
+    },
+  );
 
   await fc.assert(property, { seed: SEED, numRuns: 100 });
 });

@@ -6,7 +6,13 @@ import { registerBackgroundSnooze } from "@/lib/queue/backgroundSnooze";
 import { clearReminders } from "@/lib/queue/clearReminders";
 import { addPosts, markPostAsPosted, snoozePost } from "@/lib/queue/postCommands";
 import { addTestPost, createPostInput, getTestPost, getTimeAhead } from "@/tests/support/posts";
-import { advanceClock, getPendingTimes, openQueueScope, startSynchronizer, waitForSynchronization } from "@/tests/support/reminders";
+import {
+  advanceClock,
+  getPendingTimes,
+  openQueueScope,
+  startSynchronizer,
+  waitForSynchronization,
+} from "@/tests/support/reminders";
 import { fillDisk, readStoredData, type TestScope } from "@/tests/support/scope";
 
 let scope: TestScope;
@@ -26,7 +32,10 @@ afterEach(() => {
 });
 
 async function addPost(minutesAhead = 60, caption = "Morning light") {
-  const post = await addTestPost(scope, profileId, { caption, scheduledAt: getTimeAhead(scope, minutesAhead) });
+  const post = await addTestPost(scope, profileId, {
+    caption,
+    scheduledAt: getTimeAhead(scope, minutesAhead),
+  });
   await waitForSynchronization();
   return post;
 }

@@ -35,7 +35,9 @@ test("leaves the clipboard alone when there is no caption", async () => {
 test("shares the cropped image", async () => {
   await shareTestPost();
 
-  expect(scope.services.sharing.sharedFiles).toMatchObject([{ mimeType: "image/jpeg", bytes: TEST_IMAGE_BYTES }]);
+  expect(scope.services.sharing.sharedFiles).toMatchObject([
+    { mimeType: "image/jpeg", bytes: TEST_IMAGE_BYTES },
+  ]);
 });
 
 test("saves an image to the camera roll once", async () => {

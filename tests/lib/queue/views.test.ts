@@ -2,7 +2,12 @@ import { de } from "date-fns/locale/de";
 import { enUS } from "date-fns/locale/en-US";
 
 import { buildAgenda } from "@/lib/queue/agenda";
-import { canScheduleOnDay, getDayKey, groupPostsByDay, listCalendarWeeks } from "@/lib/queue/calendar";
+import {
+  canScheduleOnDay,
+  getDayKey,
+  groupPostsByDay,
+  listCalendarWeeks,
+} from "@/lib/queue/calendar";
 import { getDropIndex, sortPostsForGrid } from "@/lib/queue/grid";
 import type { QueuedPost } from "@/lib/queue/records";
 import { START_TIME } from "@/tests/support/reminders";
@@ -30,9 +35,23 @@ describe("buildAgenda", () => {
   const items = buildAgenda(POSTS, START_TIME);
 
   test("lists due posts, then scheduled posts by month, then the history newest first", () => {
-    const actual = items.map((item) => (item.type === "header" ? `${item.postCount} ${item.status}` : item.post.id));
+    const actual = items.map((item) =>
+      item.type === "header" ? `${item.postCount} ${item.status}` : item.post.id,
+    );
 
-    expect(actual).toEqual(["1 due", "due", "2 scheduled", "morning", "lateEvening", "1 scheduled", "february", "1 posted", "postedEarly", "1 posted", "postedInDecember"]);
+    expect(actual).toEqual([
+      "1 due",
+      "due",
+      "2 scheduled",
+      "morning",
+      "lateEvening",
+      "1 scheduled",
+      "february",
+      "1 posted",
+      "postedEarly",
+      "1 posted",
+      "postedInDecember",
+    ]);
   });
 
   test("labels only the first post of a local day", () => {
@@ -84,7 +103,14 @@ describe("grid", () => {
   test("puts a due post above the history, although its time is earlier", () => {
     const actual = sortPostsForGrid(POSTS).map((post) => post.id);
 
-    expect(actual).toEqual(["february", "lateEvening", "morning", "due", "postedEarly", "postedInDecember"]);
+    expect(actual).toEqual([
+      "february",
+      "lateEvening",
+      "morning",
+      "due",
+      "postedEarly",
+      "postedInDecember",
+    ]);
   });
 
   // Cells are 120 wide and 160 high, and the drag starts in the middle of the second row.
