@@ -52,7 +52,7 @@ test("acceptance 10: removing a profile removes its posts, and no reminder fires
   await renderSignedInApp(scope, `/accounts/${profileId}`);
   expect(await scope.services.reminders.listPending()).toHaveLength(2);
 
-  await pressControl("Remove account");
+  await pressControl(/Remove account/);
   await pressLastButton("Remove account");
   advanceClock(scope, 60);
 

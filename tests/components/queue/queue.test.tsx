@@ -58,11 +58,11 @@ describe("Queue", () => {
   test("shows another profile's posts only under All", async () => {
     await addTestPost(scope, await addInactiveProfile());
     await renderSignedInApp(scope, "/queue");
-    expect(queryButton(/@shop$/)).toBeNull();
+    expect(queryButton(/, @shop$/)).toBeNull();
 
     await pressControl("All profiles", "radio");
 
-    expect(queryButton(/@shop$/)).toBeOnTheScreen();
+    expect(queryButton(/, @shop$/)).toBeOnTheScreen();
   });
 
   test("points to a due post that the filter hides", async () => {
@@ -106,7 +106,7 @@ describe("Queue", () => {
 
     await pressControl("Next week");
     await pressControl("Fri, Jan 22, 0 posts", "radio");
-    await pressControl("Add a post on this day");
+    await pressControl(/Add a post on this day/);
 
     expect([app.getPathname(), app.getSearchParams()]).toEqual(["/editor", { date: "2027-01-22" }]);
   });
@@ -371,7 +371,7 @@ describe("Post Now", () => {
     await renderSignedInApp(scope, `/posts/${post.id}`);
 
     await pressControl("Post options");
-    await pressControl("Delete post");
+    await pressControl(/Delete post/);
     await pressControl("Delete post");
 
     expect(screen.getByText("No photos queued.")).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import * as MediaLibrary from "expo-media-library";
 import * as Notifications from "expo-notifications";
+import { AndroidImportance } from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
 
@@ -96,7 +97,7 @@ describe("setLabels", () => {
   beforeEach(() => reminders.setLabels({ channelName: "Post reminders", snoozeAction: "Later" }));
 
   test("creates a high-importance channel on Android", () => {
-    const channel = { name: "Post reminders", importance: Notifications.AndroidImportance.HIGH };
+    const channel = { name: "Post reminders", importance: AndroidImportance.HIGH };
 
     expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
       isAndroid ? [["reminders", channel]] : [],
@@ -133,16 +134,16 @@ describe("permissions", () => {
 });
 
 test.each([
-  ["requestPermission", [], "requestPermissionsAsync"],
-  ["requestExactAlarms", [], "requestExactAlarmPermissionsAsync"],
-  ["cancel", ["post-1"], "cancelScheduledNotificationAsync"],
-  ["dismiss", ["post-1"], "dismissNotificationAsync"],
-  ["removeAll", [], "cancelAllScheduledNotificationsAsync"],
-  ["removeAll", [], "dismissAllNotificationsAsync"],
-])("%s(%j) calls %s", async (method, parameters, expoFunction) => {
+  ["requestPermission", [], Notifications.requestPermissionsAsync],
+  ["requestExactAlarms", [], Notifications.requestExactAlarmPermissionsAsync],
+  ["cancel", ["post-1"], Notifications.cancelScheduledNotificationAsync],
+  ["dismiss", ["post-1"], Notifications.dismissNotificationAsync],
+  ["removeAll", [], Notifications.cancelAllScheduledNotificationsAsync],
+  ["removeAll", [], Notifications.dismissAllNotificationsAsync],
+])("%s(%j) calls its Expo function", async (method, parameters, expoFunction) => {
   await reminders[method](...parameters);
 
-  expect(Notifications[expoFunction]).toHaveBeenCalledWith(...parameters);
+  expect(expoFunction).toHaveBeenCalledWith(...parameters);
 });
 
 test("listPending returns what was scheduled", async () => {

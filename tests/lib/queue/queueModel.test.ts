@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createFakePhotoUri } from "@/dev/fakes/imageProcessor";
 import { UserError } from "@/lib/errors/UserError";
