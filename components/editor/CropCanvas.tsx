@@ -68,10 +68,13 @@ export function CropCanvas({ source, aspect, crop, canvasSize }: CropCanvasProps
 
   return (
     <GestureDetector gesture={useSimultaneousGestures(panGesture, pinchGesture)}>
-      <View collapsable={false} className="flex-1 items-center justify-center overflow-hidden">
+      <View
+        aria-hidden
+        collapsable={false}
+        className="flex-1 items-center justify-center overflow-hidden"
+      >
         <Animated.View style={[layoutSize, imageStyle]}>
           <Image
-            alt=""
             source={source.uri}
             cachePolicy="memory"
             // Downscaled to its layout size, the image would blur when zoomed.

@@ -14,7 +14,6 @@ export function CroppedImage({ photo, bounds }: { photo: DraftPhoto; bounds: Siz
   return (
     <View aria-hidden className="overflow-hidden rounded-thumbnail bg-raised" style={size}>
       <Image
-        alt=""
         source={source.uri}
         // A disk cache would keep a copy of the photo after its post is deleted.
         cachePolicy="memory"

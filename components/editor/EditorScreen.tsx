@@ -21,6 +21,7 @@ function NewPostEditor({ date }: { date: string }): ReactNode {
   return (
     <PostEditor
       title={t("editor.title.new")}
+      formKey="new"
       post={null}
       day={parseLocalDate(date)}
       initialFields={{ profileId: profile.id, caption: "", photo: null, pickedTime: null }}
@@ -45,6 +46,7 @@ function SavedPostEditor({ postId, isCopy }: { postId: string; isCopy: boolean }
   return (
     <PostEditor
       title={t(isCopy ? "editor.title.copy" : "editor.title.edit")}
+      formKey={`${isCopy ? "copy" : "edit"}/${post.id}`}
       post={isCopy ? null : post}
       day={null}
       initialFields={{

@@ -1,6 +1,7 @@
+import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, useWindowDimensions, View } from "react-native";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAccent } from "@/components/ui/AccentScope";
 import { Badge } from "@/components/ui/Badge";
@@ -55,6 +56,14 @@ function PhotoPrompt(): ReactNode {
   );
 }
 
+function PhotoBackdrop({ uri }: { uri: string }): ReactNode {
+  return (
+    <View aria-hidden className="absolute -inset-10 opacity-30">
+      <Image source={uri} cachePolicy="memory" blurRadius={24} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
 interface PhotoFieldProps {
   photo: DraftPhoto | null;
   selection: PhotoSelection;
@@ -75,12 +84,13 @@ export function PhotoField({ photo, selection, error, onCrop }: PhotoFieldProps)
       <Card>
         <Touchable
           aria-label={photo ? t("editor.photo.preview", { aspect: photo.aspect }) : undefined}
-          className="items-center justify-center"
+          className="items-center justify-center overflow-hidden"
           style={{ minHeight: PREVIEW_HEIGHT + 2 * PREVIEW_PADDING, padding: PREVIEW_PADDING }}
           onPress={photo ? openCrop : openLibrary}
         >
           {photo ? (
             <>
+              <PhotoBackdrop uri={photo.source.uri} />
               <CroppedImage
                 photo={photo}
                 bounds={{ width: previewWidth, height: PREVIEW_HEIGHT }}

@@ -120,6 +120,7 @@ export function PostEditor({ title, ...options }: PostFormOptions & { title: str
         keyboardMargin={KEYBOARD_MARGIN}
         scrollRef={scrollView}
       >
+        {form.wasCaptionRestored && <Banner tone="accent" message={t("editor.caption.restored")} />}
         <PhotoField
           photo={fields.photo}
           selection={selection}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -17,13 +17,20 @@ interface ProfileFieldProps {
 export function ProfileField({ profileId, onChange }: ProfileFieldProps): ReactNode {
   const { t } = useTranslation();
   const profiles = useProfiles();
+  // The profile that the form opened with comes first, so that it is visible without scrolling.
+  const [firstProfileId] = useState(profileId);
+  const orderedProfiles = [
+    ...profiles.filter(({ id }) => id === firstProfileId),
+    ...profiles.filter(({ id }) => id !== firstProfileId),
+  ];
+
   return (
     <View className="gap-2">
       <Text variant="label" tone="secondary">
         {t("editor.profile")}
       </Text>
       <ChipRow role="radiogroup" label={t("editor.profile")}>
-        {profiles.map(({ id, handle, accent }) => (
+        {orderedProfiles.map(({ id, handle, accent }) => (
           <Chip
             key={id}
             role="radio"

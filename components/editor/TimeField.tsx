@@ -62,7 +62,7 @@ export function TimeField({ time, now, quickChoices, error, onChange }: TimeFiel
           <Chip
             key={choice.getTime()}
             role="radio"
-            label={`${getDayLabel(choice)} ${formatTime(choice)}`}
+            label={`${getDayLabel(choice)}, ${formatTime(choice)}`}
             isSelected={isEqual(choice, time)}
             onPress={() => onChange(choice)}
           />

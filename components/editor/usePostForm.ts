@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { UserError } from "@/lib/errors/UserError";
 import { type DraftPhoto, storePhoto } from "@/lib/photos/draftPhoto";
+import { findCaptionDraft } from "@/lib/planning/captionDrafts";
 import { getProposedTime, listQuickChoices } from "@/lib/planning/postingSchedule";
 import { useProfilePlan } from "@/lib/planning/usePlanning";
 import { addPosts, editPost, type PostInput } from "@/lib/queue/postCommands";
@@ -10,7 +11,9 @@ import { validateCapacity, validateCaption, validateScheduledAt } from "@/lib/qu
 import type { QueuedPost } from "@/lib/queue/records";
 import { useOwnerData, useOwnerScope } from "@/lib/storage/ownerScope";
 
-export interface PostFields {
+import { useCaptionAutosave } from "./useCaptionAutosave";
+
+interface PostFields {
   profileId: string;
   caption: string;
   photo: DraftPhoto | null;
@@ -19,6 +22,8 @@ export interface PostFields {
 }
 
 export interface PostFormOptions {
+  /** Names the form across launches, so that it finds its unsaved caption again. */
+  formKey: string;
   /** The post that is edited, or null for a new one. */
   post: QueuedPost | null;
   initialFields: PostFields;
@@ -30,6 +35,7 @@ interface PostForm {
   fields: PostFields;
   changeFields(fields: Partial<PostFields>): void;
   hasChanges: boolean;
+  wasCaptionRestored: boolean;
   scheduledAt: Date;
   quickChoices: Date[];
   errors: Record<"photo" | "caption" | "time" | "capacity", UserError | null>;
@@ -46,12 +52,19 @@ function isSamePhoto(first: DraftPhoto | null, second: DraftPhoto | null): boole
 }
 
 export function usePostForm(options: PostFormOptions, now: Date): PostForm {
-  const { post, day } = options;
+  const { formKey, post, day } = options;
   const scope = useOwnerScope();
   const [postId] = useState(() => post?.id ?? scope.services.createId());
   const [initialFields] = useState(options.initialFields);
-  const [fields, setFields] = useState(initialFields);
+  const [draft] = useState(() => findCaptionDraft(scope.store.getState(), formKey));
+  const [fields, setFields] = useState(
+    draft
+      ? { ...initialFields, profileId: draft.profileId, caption: draft.caption }
+      : initialFields,
+  );
   const { profileId, caption, photo, pickedTime } = fields;
+  const isCaptionChanged = caption !== initialFields.caption;
+  useCaptionAutosave(formKey, profileId, isCaptionChanged ? caption : null);
 
   const plan = useProfilePlan(profileId, [postId]);
   const otherPosts = useOwnerData((data) => data.posts).filter(({ id }) => id !== postId);
@@ -74,10 +87,8 @@ export function usePostForm(options: PostFormOptions, now: Date): PostForm {
     fields,
     changeFields: (change) => setFields((current) => ({ ...current, ...change })),
     hasChanges:
-      isTimeChanged ||
-      isPhotoChanged ||
-      caption !== initialFields.caption ||
-      profileId !== initialFields.profileId,
+      isTimeChanged || isPhotoChanged || isCaptionChanged || profileId !== initialFields.profileId,
+    wasCaptionRestored: draft !== undefined,
     scheduledAt,
     quickChoices: listQuickChoices(plan, now),
     errors: {

@@ -1,7 +1,7 @@
 import { UserError } from "@/lib/errors/UserError";
 import { type DraftPhoto, storePhoto } from "@/lib/photos/draftPhoto";
 import { addPosts, type PostInput } from "@/lib/queue/postCommands";
-import { MAX_LEAD_DAYS } from "@/lib/queue/postRules";
+import { MAX_LEAD_DAYS, validateCaption } from "@/lib/queue/postRules";
 import type { OwnerScope } from "@/lib/storage/ownerScope";
 
 export const MAX_BULK_PHOTO_COUNT = 20;
@@ -40,6 +40,9 @@ export async function addBulkPosts(
     const scheduledAt = times[index];
     if (scheduledAt === undefined) {
       throw new UserError("planning.bulk.tooFewTimes", { days: MAX_LEAD_DAYS });
+    }
+    if (validateCaption(caption) !== null) {
+      throw new UserError("planning.bulk.captionTooLong", { position: index + 1 });
     }
     return {
       id,

@@ -25,11 +25,21 @@ const hashtagSetSchema = z.object({
   hashtags: z.array(z.string()),
 });
 
+/** The caption of an open editor. It outlives the editor only when the process was ended. */
+const captionDraftSchema = z.object({
+  /** Identifies what the editor was opened for: a new post, or the edit or copy of a saved one. */
+  formKey: z.string(),
+  profileId: idSchema,
+  caption: z.string(),
+});
+
 export const planningRecordSchemas = {
   postingSchedules: postingScheduleSchema,
   hashtagSets: hashtagSetSchema,
+  captionDrafts: captionDraftSchema,
 };
 
 export type PostingTime = z.infer<typeof postingTimeSchema>;
 export type PostingSchedule = z.infer<typeof postingScheduleSchema>;
+export type CaptionDraft = z.infer<typeof captionDraftSchema>;
 export type HashtagSet = z.infer<typeof hashtagSetSchema>;

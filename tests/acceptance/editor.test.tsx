@@ -1,6 +1,8 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import { createFakeDisk } from "@/dev/fakes/disk";
 import { createFakePhotoUri } from "@/dev/fakes/imageProcessor";
+import { createFakeServices } from "@/dev/fakes/services";
 import { saveHashtagSet } from "@/lib/planning/hashtagSetCommands";
 import { addPostingTime, setPostingTime } from "@/lib/planning/scheduleCommands";
 import { addPosts } from "@/lib/queue/postCommands";
@@ -16,6 +18,7 @@ import {
   advanceTimers,
   enterText,
   pressControl,
+  renderApp,
   renderSignedInApp,
 } from "@/tests/support/renderApp";
 import { addTestProfile, fillDisk, readStoredData, type TestScope } from "@/tests/support/scope";
@@ -135,13 +138,13 @@ describe("the time", () => {
 
     await renderSignedInApp(scope, "/editor");
 
-    expect(screen.getByRole("radio", { name: "Today 6:30 PM" })).toBeChecked();
+    expect(screen.getByRole("radio", { name: "Today, 6:30 PM" })).toBeChecked();
   });
 
   test("is set by a quick choice", async () => {
     await openNewPost();
 
-    await pressControl("Today 6:00 PM", "radio");
+    await pressControl("Today, 6:00 PM", "radio");
 
     expect(screen.getByText(/^Wed, Jan 13 at 6:00 PM/)).toBeOnTheScreen();
   });
@@ -185,6 +188,18 @@ describe("the caption", () => {
     await pressControl("Save");
 
     expect(await readPosts(scope)).toHaveLength(1);
+  });
+
+  test("is restored after the system ends the process", async () => {
+    const { scope } = await openNewPost();
+    await enterText("Caption", "First light");
+    // Unmounting counts as leaving the editor, so the next process starts from a copy of the disk.
+    const disk = createFakeDisk(new Map(scope.services.disk.entries));
+    await screen.unmount();
+
+    await renderApp(createFakeServices({ disk }), "/editor");
+
+    expect(screen.getByLabelText("Caption")).toHaveDisplayValue("First light");
   });
 
   test("receives a hashtag set with one tap", async () => {
@@ -268,6 +283,16 @@ describe("leaving", () => {
     await pressControl("Keep editing");
 
     expect(screen.getByLabelText("Caption")).toHaveDisplayValue("First light");
+  });
+
+  test("by Discard keeps nothing", async () => {
+    const { scope } = await openNewPost();
+    await enterText("Caption", "First light");
+
+    await pressControl("Cancel");
+    await pressControl("Discard");
+
+    expect(await readStoredData(scope)).toMatchObject({ posts: [], captionDrafts: [] });
   });
 
   test("does not ask after an unchanged crop was confirmed", async () => {

@@ -10,9 +10,7 @@ async function openEditor(app: App) {
 async function fillEditor(app: App) {
   await openEditor(app);
   await choosePhoto(app);
-  await app
-    .getField(app.t("editor.caption.label"))
-    .fill("First light over the ridge. Worth the 4 a.m. alarm.");
+  await app.getField(app.t("editor.caption.label")).fill("First light over the ridge.");
   await app.getButton(app.t("planning.hashtags.insert", { name: "Landscape" })).click();
 }
 

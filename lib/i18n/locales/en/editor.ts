@@ -24,6 +24,7 @@ export const editor = {
   caption: {
     label: "Caption",
     placeholder: "Write a caption…",
+    restored: "Rollcue was closed before you saved. Your caption is back.",
     hashtagWarning: "That’s {{hashtagCount}} hashtags. Instagram may accept only {{limit}}.",
   },
   time: {

@@ -16,7 +16,7 @@ export const planning = {
   bulk: {
     title: "Add several photos",
     emptyTitle: "Plan your week in one go",
-    emptyMessage: "Pick up to {{limit}} photos. Each gets the next free time.",
+    emptyMessage: "Pick up to {{limit}} photos, and Rollcue gives each one the next free time.",
     choose: "Choose photos",
     addMore: "Add more photos",
     start: "Starts on",
@@ -26,6 +26,7 @@ export const planning = {
     tooFewTimes:
       "There aren’t enough free times in the next {{days}} days. Start earlier or remove photos.",
     caption: "Caption of photo {{position}}",
+    captionTooLong: "Shorten the caption of photo {{position}}.",
     crop: "Crop photo {{position}}",
     moveEarlier: "Post photo {{position}} earlier",
     moveLater: "Post photo {{position}} later",
