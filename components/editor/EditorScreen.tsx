@@ -42,15 +42,17 @@ function SavedPostEditor({ postId, isCopy }: { postId: string; isCopy: boolean }
   if (post === undefined) {
     return <NotFoundScreen />;
   }
+  // A posted photo is queued again on its own profile; any other copy is meant for another profile.
+  const isForOtherProfile = isCopy && post.status !== "posted";
   const otherProfile = profiles.find(({ id }) => id !== post.profileId);
   return (
     <PostEditor
-      title={t(isCopy ? "editor.title.copy" : "editor.title.edit")}
+      title={t(isCopy ? "editor.title.copy" : "queue.post.edit")}
       formKey={`${isCopy ? "copy" : "edit"}/${post.id}`}
       post={isCopy ? null : post}
       day={null}
       initialFields={{
-        profileId: isCopy && otherProfile ? otherProfile.id : post.profileId,
+        profileId: isForOtherProfile && otherProfile ? otherProfile.id : post.profileId,
         caption: post.caption,
         photo: getDraftPhoto(store, post.photo),
         pickedTime: null,

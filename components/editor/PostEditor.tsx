@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
+import { returnToQueue } from "@/components/queue/navigation";
 import { AccentScope } from "@/components/ui/AccentScope";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -145,10 +146,10 @@ export function PostEditor({ title, ...options }: PostFormOptions & { title: str
         />
         {post && (
           <SavedPostActions
-            postId={post.id}
+            post={post}
             hasChanges={form.hasChanges}
             onCopy={() => copyPost(post.id)}
-            onDeleted={() => leaveEditor(() => router.dismissTo("/queue"))}
+            onDeleted={() => leaveEditor(returnToQueue)}
           />
         )}
         {/* A save cannot be cancelled, so leaving waits until it has ended. */}

@@ -1,28 +1,27 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useProfiles } from "@/lib/profiles/useProfiles";
-import { deletePost } from "@/lib/queue/postCommands";
-import { useOwnerScope } from "@/lib/storage/ownerScope";
+import type { QueuedPost } from "@/lib/queue/records";
+
+import { DeletePostSheet } from "./DeletePostSheet";
 
 interface SavedPostActionsProps {
-  postId: string;
+  post: QueuedPost;
   hasChanges: boolean;
   onCopy(): void;
   onDeleted(): void;
 }
 
 export function SavedPostActions({
-  postId,
+  post,
   hasChanges,
   onCopy,
   onDeleted,
 }: SavedPostActionsProps): ReactNode {
   const { t } = useTranslation();
-  const scope = useOwnerScope();
   const hasOtherProfile = useProfiles().length > 1;
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -32,30 +31,20 @@ export function SavedPostActions({
         {hasOtherProfile && (
           <Row
             icon="copy-outline"
-            title={t("editor.copy.action")}
-            description={hasChanges ? t("editor.copy.savesFirst") : undefined}
+            title={t("queue.post.copy")}
+            description={hasChanges ? t("editor.copySavesFirst") : undefined}
             onPress={onCopy}
           />
         )}
         <Row
           isDestructive
           icon="trash-outline"
-          title={t("editor.delete.action")}
+          title={t("queue.post.delete")}
           onPress={() => setIsDeleting(true)}
         />
       </RowGroup>
       {isDeleting && (
-        <ConfirmSheet
-          isDestructive
-          title={t("editor.delete.title")}
-          message={t("editor.delete.message")}
-          confirmLabel={t("common.delete")}
-          onConfirm={async () => {
-            await deletePost(scope, postId);
-            onDeleted();
-          }}
-          onClose={() => setIsDeleting(false)}
-        />
+        <DeletePostSheet post={post} onDeleted={onDeleted} onClose={() => setIsDeleting(false)} />
       )}
     </>
   );

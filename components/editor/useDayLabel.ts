@@ -8,7 +8,7 @@ export function useDayLabel(now: Date): (time: Date) => string {
   const { t } = useTranslation();
   const { formatWeekdayDate } = useFormatter();
   return (time) => {
-    const nearbyDays = [t("editor.time.today"), t("editor.time.tomorrow")];
+    const nearbyDays = [t("queue.today"), t("editor.time.tomorrow")];
     return nearbyDays[differenceInCalendarDays(time, now)] ?? formatWeekdayDate(time);
   };
 }

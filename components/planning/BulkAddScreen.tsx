@@ -117,7 +117,7 @@ function BulkAddForm({ activeProfile }: { activeProfile: Profile }): ReactNode {
 
   const header = (
     <ModalHeader
-      title={t("planning.bulk.title")}
+      title={t("queue.addSeveral")}
       subtitle={`@${handle}`}
       action={
         items.length > 0 && (
@@ -182,6 +182,6 @@ export function BulkAddScreen(): ReactNode {
   return activeProfile ? (
     <BulkAddForm activeProfile={activeProfile} />
   ) : (
-    <ProfileRequiredScreen title={t("planning.bulk.title")} />
+    <ProfileRequiredScreen title={t("queue.addSeveral")} />
   );
 }

@@ -5,7 +5,7 @@ import { createFakePhotoUri } from "@/dev/fakes/imageProcessor";
 import { createFakeServices } from "@/dev/fakes/services";
 import { saveHashtagSet } from "@/lib/planning/hashtagSetCommands";
 import { addPostingTime, setPostingTime } from "@/lib/planning/scheduleCommands";
-import { addPosts } from "@/lib/queue/postCommands";
+import { addPosts, markPostAsPosted } from "@/lib/queue/postCommands";
 import {
   addEditablePost,
   choosePhoto,
@@ -354,6 +354,17 @@ describe("a saved post", () => {
     const expectedCopy = { profileId: shopId, caption: post.caption, scheduledAt };
     expect(await readPosts(scope)).toMatchObject([post, expectedCopy]);
     expect(await scope.services.imageFiles.listImages(scope.owner.id)).toHaveLength(6);
+  });
+
+  test("that is posted is queued again on its own profile", async () => {
+    const { scope, profileId } = await openEditorScope();
+    await addTestProfile(scope, "shop");
+    const post = await addEditablePost(scope, profileId);
+    await markPostAsPosted(scope, post.id);
+
+    await renderSignedInApp(scope, `/editor?copyOf=${post.id}`);
+
+    expect(screen.getByRole("radio", { name: "@studio" })).toBeChecked();
   });
 
   test("has its changes saved before it is copied", async () => {

@@ -1,1 +1,66 @@
-export const planning = {};
+export const planning = {
+  "times": {
+    "title": "Posting-Zeiten",
+    "introduction": "Lege fest, wann dieses Profil meist postet. Jedes neue Foto bekommt die nächste freie Zeit.",
+    "emptyTitle": "Noch keine Posting-Zeiten.",
+    "add": "Zeit hinzufügen",
+    "remove": "{{time}} entfernen",
+    "daily": "Jeden Tag",
+    "weekly_one": "{{count, number}} Tag pro Woche",
+    "weekly_other": "{{count, number}} Tage pro Woche",
+    "never": "Wähle mindestens einen Tag",
+    "next": "Nächste freie Zeiten",
+    "footnote": "Die Zeiten folgen der Uhr deines Handys. Geplante Beiträge werden nicht verschoben.",
+    "limitReached": "Ein Profil hat höchstens {{limit}} Posting-Zeiten."
+  },
+  "bulk": {
+    "emptyTitle": "Plane deine Woche in einem Zug",
+    "emptyMessage": "Wähle bis zu {{limit}} Fotos, und Rollcue gibt jedem die nächste freie Zeit.",
+    "choose": "Fotos auswählen",
+    "addMore": "Weitere Fotos hinzufügen",
+    "start": "Beginnt am",
+    "postingTimes": "Zu deinen Posting-Zeiten",
+    "daily": "Eins pro Tag um {{time}}",
+    "noTime": "Keine freie Zeit",
+    "tooFewTimes": "In den nächsten {{days}} Tagen gibt es nicht genug freie Zeiten. Beginne früher oder entferne Fotos.",
+    "caption": "Bildtext von Foto {{position}}",
+    "captionTooLong": "Kürze den Bildtext von Foto {{position}}.",
+    "crop": "Foto {{position}} zuschneiden",
+    "moveEarlier": "Foto {{position}} früher posten",
+    "moveLater": "Foto {{position}} später posten",
+    "remove": "Foto {{position}} entfernen",
+    "removed": "Foto entfernt.",
+    "loading": "Foto {{position}} von {{totalCount}} wird geladen…",
+    "saving": "Foto {{position}} von {{totalCount}} wird gespeichert…",
+    "save_one": "{{count, number}} Beitrag planen",
+    "save_other": "{{count, number}} Beiträge planen",
+    "saved_one": "{{count, number}} Beitrag für @{{handle}} geplant.",
+    "saved_other": "{{count, number}} Beiträge für @{{handle}} geplant."
+  },
+  "hashtags": {
+    "title": "Hashtag-Sets",
+    "introduction": "Speichere Hashtags, die du zusammen nutzt, und füge sie mit einem Tipp in einen Bildtext ein.",
+    "emptyTitle": "Noch keine Hashtag-Sets.",
+    "add": "Neues Hashtag-Set",
+    "edit": "Hashtag-Set bearbeiten",
+    "save": "Set speichern",
+    "insert": "Hashtags einfügen: {{name}}",
+    "count_one": "{{count, number}} Hashtag",
+    "count_other": "{{count, number}} Hashtags",
+    "name": "Name",
+    "namePlaceholder": "Reisen",
+    "hashtags": "Hashtags",
+    "hashtagsHint": "Trenne sie mit Leerzeichen. Das # ist optional.",
+    "delete": "{{name}} löschen",
+    "deleteTitle": "„{{name}}“ löschen?",
+    "deleteMessage": "Bildtexte mit diesen Hashtags behalten sie.",
+    "errors": {
+      "nameRequired": "Gib dem Set einen Namen.",
+      "nameDuplicate": "Dieses Profil hat schon ein Set mit diesem Namen.",
+      "hashtagsRequired": "Füge mindestens einen Hashtag hinzu.",
+      "invalid": "{{hashtag}} funktioniert nicht. Nutze nur Buchstaben, Ziffern und Unterstriche.",
+      "tooLong": "Ein Hashtag hat höchstens {{limit}} Zeichen.",
+      "tooMany": "Ein Set hat höchstens {{limit}} Hashtags."
+    }
+  }
+};

@@ -1,5 +1,5 @@
 export const editor = {
-  title: { new: "New post", edit: "Edit post", copy: "Copy post" },
+  title: { new: "New post", copy: "Copy post" },
   profile: "Profile",
   saved: "Saved for @{{handle}}: {{date}}, {{time}}",
   photo: {
@@ -32,17 +32,11 @@ export const editor = {
     quickChoices: "Next free times",
     date: "Date",
     time: "Time",
-    today: "Today",
     tomorrow: "Tomorrow",
     summary: "{{date}} at {{time}}, {{distance}}",
     clockChange: "The clocks change in between. This is the local time on that day ({{offset}}).",
   },
-  copy: { action: "Copy to another profile", savesFirst: "Saves your changes first." },
-  delete: {
-    action: "Delete post",
-    title: "Delete this post?",
-    message: "Its photo, caption and reminder are removed from Rollcue. This can’t be undone.",
-  },
+  copySavesFirst: "Saves your changes first.",
   denied: {
     camera: {
       title: "Camera access is off",

@@ -14,7 +14,6 @@ export const planning = {
     limitReached: "A profile has at most {{limit}} posting times.",
   },
   bulk: {
-    title: "Add several photos",
     emptyTitle: "Plan your week in one go",
     emptyMessage: "Pick up to {{limit}} photos, and Rollcue gives each one the next free time.",
     choose: "Choose photos",
