@@ -8,7 +8,7 @@ const MASK_CLASSES = "flex-1 bg-background/80";
 /** Dims its parent outside a centered frame, and draws the thirds grid inside the frame. */
 export function CropMask({ frameSize }: { frameSize: Size }): ReactNode {
   return (
-    <View className="pointer-events-none absolute inset-0">
+    <View className="absolute inset-0">
       <View className={MASK_CLASSES} />
       <View className="flex-row">
         <View className={MASK_CLASSES} />

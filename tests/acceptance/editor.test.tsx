@@ -259,6 +259,17 @@ describe("a fault", () => {
     expect(screen.getByText(/Couldn’t load from your library/)).toBeOnTheScreen();
   });
 
+  test("a failed schedule call is reported, and the post is saved", async () => {
+    const { scope } = await openNewPost();
+    await choosePhoto(scope);
+    scope.services.reminders.schedule = () => Promise.reject(new Error("Alarm service failed"));
+
+    await pressControl("Save");
+
+    expect(screen.getByText(/A reminder couldn’t be set/)).toBeOnTheScreen();
+    expect(await readPosts(scope)).toHaveLength(1);
+  });
+
   test("a full disk is reported, and a later save has the same photo and caption", async () => {
     const { scope } = await openNewPost();
     await choosePhoto(scope);
