@@ -8,8 +8,10 @@ const ES_MODULE_PACKAGES = [
   "domhandler",
   "domutils",
   "entities",
+  "fast-check",
   "htmlparser2",
   "p-limit",
+  "pure-rand",
   "yocto-queue",
 ];
 
