@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import type { SharedMimeType, Sharing } from "@/lib/services/sharing";
@@ -9,17 +9,25 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
   "text/csv": "public.comma-separated-values-text",
 };
 
+const EXPORT_DIRECTORY_NAME = "Exports";
+
+/** The rest of the cache holds files that libraries have in use, such as the icon font. */
+const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, "ImageManipulator", "ImagePicker"];
+
 export const sharing: Sharing = {
   async createTemporaryFile(fileName) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);
+    file.create({ intermediates: true, overwrite: true });
     return { uri: file.uri, appendBytes: (bytes) => file.write(bytes, { append: true }) };
   },
   shareFile: (uri, mimeType) =>
     shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] }),
   async removeTemporaryFiles() {
-    for (const entry of Paths.cache.list()) {
-      entry.delete();
+    for (const name of TEMPORARY_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) {
+        directory.delete();
+      }
     }
   },
 };

@@ -83,7 +83,7 @@ describe("imageFiles", () => {
 
 describe("sharing", () => {
   test("replaces an earlier temporary file and appends to it", async () => {
-    await createCacheFile("list.csv", 9);
+    await (await sharing.createTemporaryFile("list.csv")).appendBytes(Uint8Array.of(9));
 
     const file = await sharing.createTemporaryFile("list.csv");
     await file.appendBytes(Uint8Array.of(1));
@@ -107,5 +107,13 @@ describe("sharing", () => {
     await sharing.removeTemporaryFiles();
 
     expect(new File(file.uri).exists).toBe(false);
+  });
+
+  test("keeps the cache files of other libraries", async () => {
+    const font = await createCacheFile("ExponentAsset-1.ttf", 1);
+
+    await sharing.removeTemporaryFiles();
+
+    expect(font.exists).toBe(true);
   });
 });
