@@ -56,7 +56,7 @@ export const lists = {
   partialRange: {
     title: "Ältere Follower fehlen womöglich",
     message:
-      "Manche Nicht-Follower folgen dir vielleicht. Exportiere erneut mit „Gesamter Zeitraum“.",
+      "Manche Nicht-Follower folgen dir vielleicht. Exportiere erneut mit „Gesamte Zeit“.",
   },
   options: {
     sortTitle: "Sortieren nach",
