@@ -18,6 +18,7 @@ import type { Profile } from "@/lib/profiles/records";
 import type { ProfileLists } from "@/lib/relations/profileLists";
 import type { SnapshotDiff } from "@/lib/relations/records";
 import { findSnapshotDiff } from "@/lib/relations/snapshotRules";
+import { listByDate } from "@/lib/relations/sortedRelations";
 import { readStoredList } from "@/lib/relations/storedList";
 import { useOwnerData, useOwnerScope } from "@/lib/storage/ownerScope";
 
@@ -37,8 +38,10 @@ function ChangeList({ profile, diff, lists }: ChangeListProps): ReactNode {
   const changes = useLoadedValue(
     useCallback(async () => {
       const slicer = createTimeSlicer();
-      const gained = await readStoredList(store.readBlob, diff.gained, slicer);
-      return { gained, lost: await readStoredList(store.readBlob, diff.lost, slicer) };
+      return {
+        gained: listByDate(await readStoredList(store.readBlob, diff.gained, slicer)),
+        lost: listByDate(await readStoredList(store.readBlob, diff.lost, slicer)),
+      };
     }, [store, diff]),
   );
 
@@ -52,7 +55,7 @@ function ChangeList({ profile, diff, lists }: ChangeListProps): ReactNode {
     <PersonList
       profile={profile}
       lists={lists}
-      rows={changes.value[kind].byDate}
+      rows={changes.value[kind]}
       viewKey={kind}
       isFollowerList={kind === "gained"}
       dateMessageKey="insights.changes.followedOn"

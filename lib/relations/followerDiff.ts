@@ -2,7 +2,12 @@ import { createSetInSlices } from "@/lib/async/slicedArrays";
 import type { TimeSlicer } from "@/lib/async/timeSlicer";
 
 import type { Relation } from "./relation";
-import { countDatedRelations, filterRelations, type SortedRelations } from "./sortedRelations";
+import {
+  countDatedRelations,
+  filterRelations,
+  listByDate,
+  type SortedRelations,
+} from "./sortedRelations";
 
 export interface ImportedFollowers {
   followers: SortedRelations;
@@ -19,7 +24,8 @@ function getCoverageStart({ followers, hasPartialDateRange }: ImportedFollowers)
   if (!hasPartialDateRange) {
     return -Infinity;
   }
-  return followers.byDate[countDatedRelations(followers.byDate) - 1]?.since ?? Infinity;
+  const byDate = listByDate(followers);
+  return byDate[countDatedRelations(byDate) - 1]?.since ?? Infinity;
 }
 
 /** The followers of `source` that `other` lacks although its date range covers them. */

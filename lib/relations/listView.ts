@@ -69,8 +69,8 @@ export function selectVisibleRows(
     return { rows: selectRecentFollowers(lists, view.order), isLimited, hiddenCount: 0 };
   }
 
-  const allRows = lists.getRows(view.listName, view.order);
-  const matches = query === "" ? allRows : allRows.filter((row) => row.handle.includes(query));
+  const isMatch = (row: Relation): boolean => row.handle.includes(query);
+  const matches = lists.getRows(view.listName, view.order, query === "" ? undefined : isMatch);
   let rows = matches;
   if (view.listName === "nonFollowers" && view.hidesKept) {
     rows = rows.filter((row) => !keptHandles.has(row.handle));

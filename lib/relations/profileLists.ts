@@ -12,6 +12,8 @@ import {
   countDatedRelations,
   countLeadingRelations,
   findRelation,
+  listByDate,
+  type RelationPredicate,
   type SortedRelations,
 } from "./sortedRelations";
 
@@ -28,7 +30,11 @@ interface RowEdit {
 export interface ProfileLists {
   counts: Record<ListName, number>;
   /** Rows without a date are last in both date orders. */
-  getRows(listName: ListName, order: SortOrder): readonly Relation[];
+  getRows(
+    listName: ListName,
+    order: SortOrder,
+    isIncluded?: RelationPredicate,
+  ): readonly Relation[];
   getRelationship(handle: string): Relationship;
   getPendingAction(handle: string): PendingAction | undefined;
 }
@@ -56,13 +62,16 @@ export function reverseDatedRows(newestFirst: readonly Relation[]): Relation[] {
 
 function getEditedRows(
   list: SortedRelations,
-  edits: readonly RowEdit[],
+  allEdits: readonly RowEdit[],
   order: SortOrder,
+  isIncluded?: RelationPredicate,
 ): readonly Relation[] {
+  const edits = isIncluded ? allEdits.filter((edit) => isIncluded(edit.row)) : allEdits;
   if (order === "name") {
-    return applyEdits(list.byName, edits, compareByName);
+    const byName = isIncluded ? list.byName.filter(isIncluded) : list.byName;
+    return applyEdits(byName, edits, compareByName);
   }
-  const newestFirst = applyEdits(list.byDate, edits, compareByDate);
+  const newestFirst = applyEdits(listByDate(list, isIncluded), edits, compareByDate);
   return order === "newest" ? newestFirst : reverseDatedRows(newestFirst);
 }
 
@@ -102,7 +111,8 @@ export function applyPendingActions(
 
   return {
     counts,
-    getRows: (listName, order) => getEditedRows(snapshotLists[listName], edits[listName], order),
+    getRows: (listName, order, isIncluded) =>
+      getEditedRows(snapshotLists[listName], edits[listName], order, isIncluded),
     getRelationship(handle) {
       const action = actionsByHandle.get(handle);
       return {

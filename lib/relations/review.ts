@@ -21,11 +21,11 @@ export function selectUnreviewedRows(
   { listName, hidesRecentFollows }: ReviewOptions,
   decisions: readonly KeepMark[],
   now: Date,
-): Relation[] {
+): readonly Relation[] {
   const decidedHandles = new Set(decisions.map((decision) => decision.handle));
-  const rows = lists
-    .getRows(listName, listName === "fans" ? "newest" : "oldest")
-    .filter(({ handle }) => !decidedHandles.has(handle) && !lists.getPendingAction(handle));
+  const isUndecided = ({ handle }: Relation): boolean =>
+    !decidedHandles.has(handle) && lists.getPendingAction(handle) === undefined;
+  const rows = lists.getRows(listName, listName === "fans" ? "newest" : "oldest", isUndecided);
   return listName === "nonFollowers" && hidesRecentFollows ? excludeRecentFollows(rows, now) : rows;
 }
 

@@ -1,12 +1,15 @@
-import { filterInSlices, sortInSlices } from "@/lib/async/slicedArrays";
+import { filterInSlices, forEachBatch, mapInSlices, sortInSlices } from "@/lib/async/slicedArrays";
 import type { TimeSlicer } from "@/lib/async/timeSlicer";
 
 import type { Relation } from "./relation";
 
-/** The same relations in two orders, so that no interaction has to sort a long list. */
+export type RelationPredicate = (relation: Relation) => boolean;
+
+/** Relations with both of their orders, so that no interaction has to sort a long list. */
 export interface SortedRelations {
   byName: readonly Relation[];
-  byDate: readonly Relation[];
+  /** The indexes of `byName`, in the order of `compareByDate`. */
+  dateOrder: readonly number[];
 }
 
 /** Handles are ASCII, and `localeCompare` is six times slower than `<` on Hermes. */
@@ -25,7 +28,7 @@ export function compareByDate(left: Relation, right: Relation): number {
 /** Binary search. `isBefore` must be true for a prefix of `relations` and false for the rest. */
 export function countLeadingRelations(
   relations: readonly Relation[],
-  isBefore: (relation: Relation) => boolean,
+  isBefore: RelationPredicate,
 ): number {
   let lowIndex = 0;
   let highIndex = relations.length;
@@ -49,23 +52,55 @@ export function findRelation({ byName }: SortedRelations, handle: string): Relat
   return candidate?.handle === handle ? candidate : undefined;
 }
 
+/**
+ * Returns the relations in date order. `isIncluded` runs in name order, which is also their order
+ * in memory: a search of 100,000 handles takes a third of the time that it takes in date order.
+ */
+export function listByDate(
+  { byName, dateOrder }: SortedRelations,
+  isIncluded?: RelationPredicate,
+): Relation[] {
+  const inclusions = isIncluded && byName.map(isIncluded);
+  const indexes = inclusions ? dateOrder.filter((index) => inclusions[index]) : dateOrder;
+  return indexes.map((index) => byName[index] as Relation);
+}
+
 export async function sortRelations(
   relations: readonly Relation[],
   slicer: TimeSlicer,
 ): Promise<SortedRelations> {
+  const entries = await mapInSlices(relations, slicer, ({ handle, since }) => ({
+    handle,
+    since,
+    nameIndex: 0,
+  }));
+  const byName: Relation[] = [];
+  await forEachBatch(await sortInSlices(entries, slicer, compareByName), slicer, (batch) => {
+    for (const entry of batch) {
+      entry.nameIndex = byName.length;
+      byName.push({ handle: entry.handle, since: entry.since });
+    }
+  });
+  const entriesByDate = await sortInSlices(entries, slicer, compareByDate);
   return {
-    byName: await sortInSlices(relations, slicer, compareByName),
-    byDate: await sortInSlices(relations, slicer, compareByDate),
+    byName,
+    dateOrder: await mapInSlices(entriesByDate, slicer, (entry) => entry.nameIndex),
   };
 }
 
 export async function filterRelations(
   relations: SortedRelations,
   slicer: TimeSlicer,
-  isIncluded: (relation: Relation) => boolean,
+  isIncluded: RelationPredicate,
 ): Promise<SortedRelations> {
-  return {
-    byName: await filterInSlices(relations.byName, slicer, isIncluded),
-    byDate: await filterInSlices(relations.byDate, slicer, isIncluded),
-  };
+  const byName: Relation[] = [];
+  const newIndexes = await mapInSlices(relations.byName, slicer, (relation) =>
+    isIncluded(relation) ? byName.push(relation) - 1 : -1,
+  );
+  const indexes = await mapInSlices(
+    relations.dateOrder,
+    slicer,
+    (index) => newIndexes[index] ?? -1,
+  );
+  return { byName, dateOrder: await filterInSlices(indexes, slicer, (index) => index !== -1) };
 }

@@ -15,7 +15,7 @@ import { parseStoredJson } from "@/lib/storage/versionedRecord";
 
 import type { StoredList } from "./records";
 import type { Relation } from "./relation";
-import { countDatedRelations, type SortedRelations } from "./sortedRelations";
+import { countDatedRelations, listByDate, type SortedRelations } from "./sortedRelations";
 
 export const HANDLE_SEPARATOR = "\n";
 
@@ -25,16 +25,8 @@ export type ReadBlob = (blob: BlobReference) => Promise<string>;
 const numberArraySchema = z.custom<number[]>(Array.isArray);
 const datesSchema = z.object({ order: numberArraySchema, offsets: numberArraySchema });
 
-async function encodeDates(
-  { byName, byDate }: SortedRelations,
-  slicer: TimeSlicer,
-): Promise<string> {
-  const lineIndexes = new Map<Relation, number>();
-  await forEachBatch(byName, slicer, (batch, startIndex) =>
-    batch.forEach((relation, index) => lineIndexes.set(relation, startIndex + index)),
-  );
-  const order = await mapInSlices(byDate, slicer, (relation) => lineIndexes.get(relation));
-
+async function encodeDates(relations: SortedRelations, slicer: TimeSlicer): Promise<string> {
+  const byDate = listByDate(relations);
   let previousSince = 0;
   const datedRelations = byDate.slice(0, countDatedRelations(byDate));
   const offsets = await mapInSlices(datedRelations, slicer, ({ since }) => {
@@ -42,7 +34,7 @@ async function encodeDates(
     previousSince += offset;
     return offset;
   });
-  return JSON.stringify({ order, offsets });
+  return JSON.stringify({ order: relations.dateOrder, offsets });
 }
 
 export async function writeStoredList(
@@ -85,19 +77,19 @@ export async function readStoredList(
   if (order.length !== list.count) {
     throw new StorageReadError("unreadable", list.dates.id);
   }
-  let dateIndex = 0;
   let since = 0;
-  const byDate = await mapInSlices(order, slicer, (lineIndex) => {
-    const relation = byName[lineIndex];
-    const offset = offsets[dateIndex++];
-    if (typeof lineIndex !== "number" || relation === undefined) {
-      throw new StorageReadError("unreadable", list.dates.id);
-    }
-    if (typeof offset === "number") {
-      since += offset;
-      relation.since = since;
-    }
-    return relation;
-  });
-  return { byName, byDate };
+  await forEachBatch(order, slicer, (batch, startIndex) =>
+    batch.forEach((lineIndex, index) => {
+      const relation = byName[lineIndex];
+      const offset = offsets[startIndex + index];
+      if (typeof lineIndex !== "number" || relation === undefined) {
+        throw new StorageReadError("unreadable", list.dates.id);
+      }
+      if (typeof offset === "number") {
+        since += offset;
+        relation.since = since;
+      }
+    }),
+  );
+  return { byName, dateOrder: order };
 }

@@ -7,7 +7,7 @@ import { StorageReadError } from "@/lib/storage/errors";
 
 import { listStoredLists, type TablesWithBlobs } from "./records";
 import type { Relation } from "./relation";
-import { compareByDate, compareByName } from "./sortedRelations";
+import { compareByDate, compareByName, listByDate } from "./sortedRelations";
 import { type ReadBlob, readStoredList } from "./storedList";
 
 function isValidRelation({ handle, since }: Relation): boolean {
@@ -35,7 +35,9 @@ export async function validateRelationBlobs(
 ): Promise<void> {
   const slicer = createTimeSlicer();
   for (const list of listStoredLists(data)) {
-    const { byName, byDate } = await readStoredList(readBlob, list, slicer);
+    const relations = await readStoredList(readBlob, list, slicer);
+    const { byName } = relations;
+    const byDate = listByDate(relations);
     await forEachBatch(byName, slicer, (batch, startIndex) => {
       const isValidBatch = batch.every(
         (relation, index) =>

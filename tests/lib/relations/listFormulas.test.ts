@@ -132,6 +132,17 @@ test.each([
   }),
 );
 
+test("a predicate selects the same rows as filtering the whole list", () =>
+  assertForEachScenario((actual) => {
+    const isIncluded = (row: Relation) => row.handle.includes("a");
+    for (const listName of LIST_NAMES) {
+      for (const order of SORT_ORDERS) {
+        const expectedRows = actual.getRows(listName, order).filter(isIncluded);
+        expect(actual.getRows(listName, order, isIncluded)).toEqual(expectedRows);
+      }
+    }
+  }));
+
 test("a person's relationship agrees with the lists", () =>
   assertForEachScenario((actual, expected) => {
     for (const { handle } of [...expected.followedBy, ...expected.follows]) {
