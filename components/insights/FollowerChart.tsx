@@ -9,6 +9,9 @@ import { Touchable } from "@/components/ui/Touchable";
 const MAX_BAR_HEIGHT = 80;
 /** Keeps a bar of zero visible. */
 const MIN_BAR_HEIGHT = 3;
+/** A chart with fewer bars shows outlines for those still to come. */
+const MIN_COLUMN_COUNT = 5;
+const COLUMN_CLASSES = "min-w-11 grow gap-1.5 px-1.5";
 
 export interface ChartBar {
   /** The full name of the period, for the readout and for screen readers. */
@@ -54,7 +57,7 @@ export function FollowerChart({ bars }: { bars: readonly ChartBar[] }): ReactNod
             aria-checked={bar === selectedBar}
             aria-label={t("insights.barLabel", { name: bar.name, value: formatValue(bar) })}
             feedback="selection"
-            className="min-w-11 max-w-20 grow gap-1.5 px-1.5"
+            className={COLUMN_CLASSES}
             onPress={() => setTappedIndex(index)}
           >
             <View className="justify-end" style={{ height: MAX_BAR_HEIGHT }}>
@@ -73,6 +76,14 @@ export function FollowerChart({ bars }: { bars: readonly ChartBar[] }): ReactNod
               {bar.axisLabel}
             </Text>
           </Touchable>
+        ))}
+        {Array.from({ length: Math.max(0, MIN_COLUMN_COUNT - bars.length) }, (_, index) => (
+          <View key={index} className={COLUMN_CLASSES}>
+            <View
+              className="rounded-md border border-dashed border-white/[0.14]"
+              style={{ height: MAX_BAR_HEIGHT }}
+            />
+          </View>
         ))}
       </ScrollView>
     </Card>

@@ -51,15 +51,9 @@ export function PersonMatchCard({
     const searchStatus =
       profileStatuses.get(profile.id) ?? (profile.lastImportAt === null ? "noData" : "searching");
     const status = searchStatus === "searched" ? getRelationshipName(relationship) : searchStatus;
-    const statusLabel = t(`insights.search.statuses.${status}`);
     return (
       <Touchable
         key={profile.id}
-        aria-label={t("insights.search.rowLabel", {
-          handle,
-          profile: profile.handle,
-          status: statusLabel,
-        })}
         disabled={searchStatus !== "searched"}
         className="min-h-11 flex-row items-center gap-2.5 px-3.5"
         onPress={() => onSelect({ profile, handle, relationship })}
@@ -68,7 +62,7 @@ export function PersonMatchCard({
         <Text variant="detail" tone="secondary" numberOfLines={1} className="flex-1">
           @{profile.handle}
         </Text>
-        <Badge tone={STATUS_TONES[status]} label={statusLabel} />
+        <Badge tone={STATUS_TONES[status]} label={t(`insights.search.statuses.${status}`)} />
       </Touchable>
     );
   }

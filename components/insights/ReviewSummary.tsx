@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { ScreenBody } from "@/components/lists/SnapshotStates";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { goBack } from "@/components/ui/navigation";
@@ -13,6 +11,8 @@ import { useFormatter } from "@/lib/i18n/FormatterContext";
 import { REVIEW_OUTCOMES, type ReviewListName, type ReviewStep } from "@/lib/relations/records";
 import { removeSkippedSteps } from "@/lib/relations/review";
 import { useOwnerScope } from "@/lib/storage/ownerScope";
+
+import { ReviewLayout } from "./ReviewLayout";
 
 const OUTCOME_ICONS = {
   confirmed: "checkmark-circle-outline",
@@ -41,8 +41,21 @@ export function ReviewSummary({ profileId, listName, steps }: ReviewSummaryProps
     unavailable: t("lists.marks.unavailable"),
   };
 
+  const buttons = (
+    <>
+      <Button label={t("insights.review.backToLists")} onPress={goBack} />
+      {countSteps("skipped") > 0 && (
+        <Button
+          variant="secondary"
+          label={t("insights.review.reviewSkipped")}
+          onPress={restart.run}
+        />
+      )}
+    </>
+  );
+
   return (
-    <ScreenBody>
+    <ReviewLayout buttons={buttons}>
       <EmptyState
         icon="checkmark-done"
         title={t("insights.review.doneTitle")}
@@ -60,16 +73,6 @@ export function ReviewSummary({ profileId, listName, steps }: ReviewSummaryProps
           ))}
         </RowGroup>
       )}
-      <View className="mt-6 gap-2.5">
-        <Button label={t("insights.review.backToLists")} onPress={goBack} />
-        {countSteps("skipped") > 0 && (
-          <Button
-            variant="secondary"
-            label={t("insights.review.reviewSkipped")}
-            onPress={restart.run}
-          />
-        )}
-      </View>
-    </ScreenBody>
+    </ReviewLayout>
   );
 }

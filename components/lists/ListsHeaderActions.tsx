@@ -20,20 +20,25 @@ function ChangeCounts({ diff, onPress }: { diff: SnapshotDiff; onPress(): void }
   const formatCount = (count: number): string =>
     count > MAX_SHOWN_COUNT ? `${formatNumber(MAX_SHOWN_COUNT)}+` : formatNumber(count);
 
+  const gainedText = `+${formatCount(gained.count)}`;
+  const lostText = `−${formatCount(lost.count)}`;
+  const description = t("insights.changes.label", {
+    gained: formatNumber(gained.count),
+    lost: formatNumber(lost.count),
+  });
+
   return (
     <Touchable
-      aria-label={t("insights.changes.label", {
-        gained: formatNumber(gained.count),
-        lost: formatNumber(lost.count),
-      })}
+      // Voice control finds a button by its visible text, so the name includes it.
+      aria-label={`${description} (${gainedText} ${lostText})`}
       onPress={onPress}
       className="h-11 flex-row items-center gap-2 rounded-full border border-white/[0.12] bg-white/[0.07] px-3.5"
     >
       <Text isNumeric variant="label" tone="success" maxFontSizeMultiplier={1.2}>
-        +{formatCount(gained.count)}
+        {gainedText}
       </Text>
       <Text isNumeric variant="label" tone="warning" maxFontSizeMultiplier={1.2}>
-        −{formatCount(lost.count)}
+        {lostText}
       </Text>
     </Touchable>
   );

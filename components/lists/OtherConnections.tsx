@@ -32,7 +32,7 @@ export function OtherConnections({
     }
     const messageKey = relationship.isFollower ? followerKey : "lists.action.followedBy";
     return (
-      <View key={profile.id} className="max-w-full flex-row items-center gap-2">
+      <View key={profile.id} className="flex-row items-center gap-2">
         <Avatar handle={profile.handle} accent={profile.accent} size={22} />
         <Text variant="detail" tone="secondary" className="shrink">
           {t(messageKey, { handle: profile.handle })}
@@ -41,5 +41,9 @@ export function OtherConnections({
     );
   });
 
-  return connections.length > 0 && <View className="items-center gap-1.5 pb-1">{connections}</View>;
+  return (
+    connections.length > 0 && (
+      <View className="max-w-full gap-1.5 self-center pb-1">{connections}</View>
+    )
+  );
 }

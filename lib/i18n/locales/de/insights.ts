@@ -80,7 +80,6 @@ export const insights = {
     noResults: "Keine deiner importierten Listen enthält einen Namen mit „{{query}}“.",
     limited: "Du siehst die ersten {{limit}} Personen. Tippe weiter, um die Suche einzugrenzen.",
     someUnreadable: "Die Listen mancher Profile sind nicht lesbar. Importiere sie erneut.",
-    rowLabel: "@{{handle}} und @{{profile}}: {{status}}",
     statuses: {
       mutual: "Gegenseitig",
       fan: "Fan",

@@ -39,7 +39,7 @@ export const insights = {
     gainedNote: "Someone who renamed or reactivated their account looks like a new follower.",
     partialRange:
       "One export had a limited date range, so only the time that both cover is compared.",
-    followedOn: "Followed {{date}}",
+    followedOn: "Followed you {{date}}",
     none: {
       lost: "No one has left",
       gained: "No new followers",
@@ -72,7 +72,6 @@ export const insights = {
     noResults: "None of your imported lists has a handle with “{{query}}”.",
     limited: "Showing the first {{limit}} people. Type more to narrow it down.",
     someUnreadable: "The lists of some profiles couldn’t be read. Import them again.",
-    rowLabel: "@{{handle}} and @{{profile}}: {{status}}",
     statuses: {
       mutual: "Mutual",
       fan: "Fan",

@@ -81,7 +81,6 @@ export const insights = {
     noResults: "Ninguna de tus listas importadas tiene un nombre con «{{query}}».",
     limited: "Se muestran las primeras {{limit}} personas. Escribe más para afinar.",
     someUnreadable: "No se pudieron leer las listas de algunos perfiles. Vuelve a importarlas.",
-    rowLabel: "@{{handle}} y @{{profile}}: {{status}}",
     statuses: {
       mutual: "Mutuo",
       fan: "Fan",

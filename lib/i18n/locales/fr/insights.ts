@@ -81,7 +81,6 @@ export const insights = {
     noResults: "Aucune de vos listes importées ne contient de nom avec « {{query}} ».",
     limited: "Les {{limit}} premières personnes sont affichées. Continuez à écrire pour affiner.",
     someUnreadable: "Les listes de certains profils sont illisibles. Importez-les à nouveau.",
-    rowLabel: "@{{handle}} et @{{profile}} : {{status}}",
     statuses: {
       mutual: "Mutuel",
       fan: "Fan",

@@ -80,7 +80,6 @@ export const insights = {
     noResults: "Nenhuma das suas listas importadas tem um nome com “{{query}}”.",
     limited: "Mostrando as primeiras {{limit}} pessoas. Digite mais para refinar.",
     someUnreadable: "Não foi possível ler as listas de alguns perfis. Importe-as de novo.",
-    rowLabel: "@{{handle}} e @{{profile}}: {{status}}",
     statuses: {
       mutual: "Mútuo",
       fan: "Fã",
