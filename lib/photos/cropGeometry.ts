@@ -13,10 +13,10 @@ export const ASPECT_RATIOS: Record<Aspect, number> = {
 };
 
 /** Relative to the largest crop that fits the source. */
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 
 /** A position inside a crop, from 0 to 1 on each axis. */
-export interface Anchor {
+interface Anchor {
   x: number;
   y: number;
 }

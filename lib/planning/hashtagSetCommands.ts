@@ -3,7 +3,7 @@ import type { OwnerScope } from "@/lib/storage/ownerScope";
 import { parseSetHashtags, validateSetHashtags, validateSetName } from "./hashtagSetRules";
 
 /** The fields of the set form, as typed. */
-export interface HashtagSetInput {
+interface HashtagSetInput {
   id: string;
   profileId: string;
   name: string;

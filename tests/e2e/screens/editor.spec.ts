@@ -1,5 +1,6 @@
 import { choosePhoto } from "../support/editor";
 import { type App, expect } from "../support/fixtures";
+import { openDuePost } from "../support/queue";
 import { defineScreenState } from "../support/screenState";
 
 async function openEditor(app: App) {
@@ -38,4 +39,10 @@ defineScreenState("editor-permission-denied", async (app) => {
   await app.page.evaluate(() => window.rollcue.services.photoPicker.deniedSources.push("camera"));
   await app.getButton(app.t("editor.photo.camera")).click();
   await expect(app.getText(app.t("editor.denied.camera.title"))).toBeVisible();
+});
+
+defineScreenState("editor-saved-post", async (app) => {
+  await openDuePost(app);
+  await app.getButton(app.t("queue.post.edit")).click();
+  await app.getButton(app.t("queue.post.delete")).scrollIntoViewIfNeeded();
 });
