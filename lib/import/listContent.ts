@@ -16,6 +16,7 @@ export interface ListContent {
 }
 
 const DELETED_ACCOUNT_PREFIX = "__deleted__";
+const LISTED_HANDLE_PATTERN = new RegExp(`^(?!${DELETED_ACCOUNT_PREFIX})${HANDLE_PATTERN.source}`);
 const PROFILE_LINK_PATTERN = /^https?:\/\/(?:www\.)?instagram\.com\/(?:_u\/)?([^/?#]*)/i;
 /** 2100-01-01. A larger timestamp is not in seconds. */
 const MAX_TIMESTAMP = 4_102_444_800;
@@ -29,22 +30,22 @@ export function getLinkedHandle(href: unknown): string | undefined {
   return typeof href === "string" ? PROFILE_LINK_PATTERN.exec(href)?.[1] : undefined;
 }
 
-/** Returns null for 0, which Instagram writes for an unknown date, and for any invalid value. */
-function parseTimestamp(value: unknown): number | null {
-  return typeof value === "number" && value >= 1 && value < MAX_TIMESTAMP
-    ? Math.floor(value)
-    : null;
-}
-
-/** Adds one record. `rawHandle` and `timestamp` (Unix seconds) are validated here. */
-export function addRecord(content: ListContent, rawHandle: unknown, timestamp: unknown): void {
-  const handle = typeof rawHandle === "string" ? rawHandle.trim().toLowerCase() : "";
-  if (handle.startsWith(DELETED_ACCOUNT_PREFIX)) {
-    content.deletedCount += 1;
-  } else if (HANDLE_PATTERN.test(handle)) {
-    content.relations.push({ handle, since: parseTimestamp(timestamp) });
-  } else {
+/**
+ * Adds one record, and validates `handle` and `timestamp` (Unix seconds). Instagram writes a
+ * timestamp of 0 for an unknown date.
+ */
+export function addRecord(content: ListContent, handle: unknown, timestamp: unknown): void {
+  if (typeof handle !== "string") {
     content.invalidCount += 1;
+  } else if (LISTED_HANDLE_PATTERN.test(handle)) {
+    const hasDate = typeof timestamp === "number" && timestamp >= 1 && timestamp < MAX_TIMESTAMP;
+    content.relations.push({ handle, since: hasDate ? Math.floor(timestamp) : null });
+  } else if (handle.startsWith(DELETED_ACCOUNT_PREFIX)) {
+    content.deletedCount += 1;
+  } else {
+    // Normalizing comes last because real exports do not need it, and it doubles the cost.
+    const normalizedHandle = handle.trim().toLowerCase();
+    addRecord(content, normalizedHandle === handle ? null : normalizedHandle, timestamp);
   }
 }
 

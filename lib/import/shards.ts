@@ -67,9 +67,12 @@ async function getDateRange(
   let oldest = Infinity;
   let newest = -Infinity;
   await forEachBatch(relations, slicer, (batch) => {
-    const dates = batch.map(({ since }) => since).filter((since) => since !== null);
-    oldest = Math.min(oldest, ...dates);
-    newest = Math.max(newest, ...dates);
+    for (const { since } of batch) {
+      if (since !== null) {
+        oldest = since < oldest ? since : oldest;
+        newest = since > newest ? since : newest;
+      }
+    }
   });
   return oldest <= newest ? { oldest, newest } : null;
 }
