@@ -3,7 +3,7 @@ import { parseISO } from "date-fns/parseISO";
 
 import type { ListKind } from "./listContent";
 
-export interface ListFileRole {
+interface ListFileRole {
   type: "list";
   kind: ListKind;
   /** 1 for a file without a number. */
@@ -20,7 +20,7 @@ export interface ArchiveName {
 }
 
 /** What browsers and file managers append to a second copy: " (2)", " 2", "-2" or " copy". */
-const COPY_SUFFIX_PATTERN = /(?: ?\(\d+\)|[ -]\d+| (?:- )?copy)+(?=\.[a-z]+$)/;
+const COPY_SUFFIX_PATTERN = /(?: ?\(\d+\)|[ -]\d{1,2}| (?:- )?copy){1,2}(?=\.[a-z]+$)/;
 const LIST_NAME_PATTERN = /^(followers|following)(?:_([1-9]\d*))?\.(json|html)$/;
 const ARCHIVE_NAME_PATTERNS = [
   /^instagram-([a-z0-9._]{1,30})-(\d{4}-\d{2}-\d{2})-[a-z0-9]{8}/,

@@ -10,9 +10,9 @@ type MonthTable = string[][];
 
 let monthTables: MonthTable[] | undefined;
 
-/** Removes case, spaces and abbreviation marks. */
+/** Removes case, spaces, abbreviation marks and a leading zero, as in Vietnamese "Tháng 01". */
 export function normalizeDateWord(word: string): string {
-  return word.toLowerCase().replace(/[\s.॰׳]/g, "");
+  return word.toLowerCase().replace(/[\s.॰׳]|0(?=\d)/g, "");
 }
 
 function createMonthTable({ localize }: Locale): MonthTable {
@@ -37,32 +37,34 @@ function findMonthsByPrefix(table: MonthTable, name: string): Month[] {
     : MONTHS.filter((month) => table[month]?.some((spelling) => spelling.startsWith(name)));
 }
 
-function countKnownNames(table: MonthTable, names: readonly string[]): number {
-  return names.filter(
-    (name) => findExactMonths(table, name).length + findMonthsByPrefix(table, name).length > 0,
-  ).length;
+function findMonths(tables: readonly MonthTable[], name: string): Month[] {
+  const exactMonths = tables.flatMap((table) => findExactMonths(table, name));
+  return exactMonths.length > 0
+    ? exactMonths
+    : tables.flatMap((table) => findMonthsByPrefix(table, name));
 }
 
 /**
  * Maps the month names of one file to month indexes. A page does not state its language, and
- * "lip" is July in Polish but June in Croatian. So only the languages that know the most of
- * `printedNames` count, and a name on which they disagree is left out.
+ * "lip" is July in Polish but June in Croatian. So the languages that know the most of
+ * `printedNames` decide, or all languages for a name that those lack. A name on which they
+ * disagree is left out.
  */
 export function resolveMonthNames(printedNames: readonly string[]): Map<string, Month> {
   monthTables ??= EXPORT_LOCALES.map(createMonthTable);
   const names = printedNames.map(normalizeDateWord);
-  const scores = monthTables.map((table) => countKnownNames(table, names));
+  const scores = monthTables.map(
+    (table) => names.filter((name) => findMonths([table], name).length > 0).length,
+  );
   const bestScore = Math.max(...scores);
   const bestTables = monthTables.filter((_, index) => scores[index] === bestScore);
 
   const monthsByName = new Map<string, Month>();
   for (const printedName of printedNames) {
     const name = normalizeDateWord(printedName);
-    const exactMonths = bestTables.flatMap((table) => findExactMonths(table, name));
+    const bestMonths = findMonths(bestTables, name);
     const [month, ...otherMonths] =
-      exactMonths.length > 0
-        ? exactMonths
-        : bestTables.flatMap((table) => findMonthsByPrefix(table, name));
+      bestMonths.length > 0 ? bestMonths : findMonths(monthTables, name);
     if (month !== undefined && otherMonths.every((otherMonth) => otherMonth === month)) {
       monthsByName.set(printedName, month);
     }
