@@ -21,7 +21,7 @@ function KeptFiles({ code, fileName, listFiles }: IncompleteSelection): ReactNod
       <Section title={t("importing.missing.files")} footnote={t("importing.missing.footnote")}>
         <RowGroup>
           <Row
-            icon="add-circle-outline"
+            icon="document-outline"
             title={fileName}
             trailing={<Badge tone="warning" label={t("importing.missing.badge")} />}
           />

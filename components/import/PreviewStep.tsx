@@ -48,21 +48,7 @@ export function PreviewStep({
   });
 
   const footer = (
-    <>
-      <Button
-        label={t("importing.preview.confirm")}
-        isBusy={saving.isPending}
-        onPress={saving.run}
-      />
-      <Button
-        variant="link"
-        size="compact"
-        className="-mb-2 -mt-1"
-        label={t("importing.preview.discard")}
-        isDisabled={saving.isPending}
-        onPress={onDiscard}
-      />
-    </>
+    <Button label={t("importing.preview.confirm")} isBusy={saving.isPending} onPress={saving.run} />
   );
 
   return (
@@ -72,6 +58,12 @@ export function PreviewStep({
         <PreviewWarnings handle={profile.handle} preview={preview} />
       </View>
       <PreviewDetails profile={profile} preview={preview} />
+      <Button
+        variant="secondary"
+        label={t("importing.preview.discard")}
+        isDisabled={saving.isPending}
+        onPress={onDiscard}
+      />
     </ScrollScreen>
   );
 }

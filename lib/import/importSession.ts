@@ -15,7 +15,7 @@ export interface ChoosingState {
   failure: FileFailure | null;
 }
 
-export type ImportState =
+type ImportState =
   | ChoosingState
   | { step: "reading"; percent: number }
   | { step: "preview"; preview: ImportPreview };

@@ -11,7 +11,7 @@ export const importing = {
     },
     settings: {
       title: "Change three settings",
-      message: "The defaults leave out older followers and make the file too large.",
+      message: "The defaults leave out older followers and make the export too large.",
     },
     download: {
       title: "Come back with the ZIP",
@@ -85,8 +85,8 @@ export const importing = {
     },
   },
   missing: {
-    missing_followers: "The followers list is missing",
-    missing_following: "The following list is missing",
+    missing_followers: "Your Followers list is missing",
+    missing_following: "Your Following list is missing",
     missing_shard: "Part of a list is missing",
     message: "Add {{fileName}} from the same export. The files you chose are kept.",
     files: "Files",
