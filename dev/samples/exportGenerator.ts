@@ -1,14 +1,14 @@
 // Writes lists as Instagram does, for tests and benchmarks. It shares no code with the importer.
-import { zipSync } from "fflate";
 
 import type { ListKind } from "@/lib/import/listContent";
 import type { Relation } from "@/lib/relations/relation";
+import { zipSync } from "fflate";
 
 import { createSampleHandle } from "./sampleHandles";
 
 export const EXPORT_LAYOUTS = ["current", "2023", "2022", "2020", "labels", "html"] as const;
 
-export type ExportLayout = (typeof EXPORT_LAYOUTS)[number];
+type ExportLayout = (typeof EXPORT_LAYOUTS)[number];
 export type ExportLists = Record<ListKind, readonly Relation[]>;
 
 export interface ExportFile {
@@ -48,7 +48,11 @@ export function generateLists(followerCount: number, followingCount: number): Ex
 }
 
 function createValueRecord({ handle, since }: Relation): object {
-  const link = { href: `https://www.instagram.com/${handle}`, value: handle, timestamp: since ?? 0 };
+  const link = {
+    href: `https://www.instagram.com/${handle}`,
+    value: handle,
+    timestamp: since ?? 0,
+  };
   return { title: "", media_list_data: [], string_list_data: [link] };
 }
 
