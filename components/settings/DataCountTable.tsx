@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/lib/i18n/FormatterContext";
 import type { OwnerData } from "@/lib/storage/ownerData";
 
-const ROW_CLASSES = "flex-row items-center gap-2 px-4 py-2";
+const ROW_CLASSES = "flex-row items-center gap-2 px-4 py-1.5";
 const CELL_CLASSES = "min-w-16 text-right";
 
 const ROWS = [

@@ -15,7 +15,7 @@ import { DataCountTable } from "./DataCountTable";
 
 function ProfileList({ profiles }: { profiles: readonly Profile[] }): ReactNode {
   return (
-    <View className="mb-1 flex-row flex-wrap justify-center gap-x-3 gap-y-1.5">
+    <View className="-mt-1 flex-row flex-wrap justify-center gap-x-3 gap-y-1.5">
       {profiles.map(({ id, handle, accent }) => (
         <View key={id} className="max-w-full flex-row items-center gap-1.5">
           <Avatar handle={handle} accent={accent} size={22} />

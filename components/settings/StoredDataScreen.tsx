@@ -25,7 +25,8 @@ export function StoredDataScreen(): ReactNode {
         {t("settings.storedData.introduction")}
       </Text>
       {LOCATIONS.map(({ name, icon }) => (
-        <Card key={name} className="gap-2.5 p-4">
+        // Focusable, because the page has no control through which a keyboard could scroll it.
+        <Card key={name} tabIndex={0} className="gap-2.5 p-4">
           <View className="flex-row items-center gap-3">
             <View className="size-9 items-center justify-center rounded-full bg-accent-500/10">
               <Icon name={icon} size={18} tone="accent" />

@@ -12,8 +12,8 @@ export const settings = {
     exactAlarms: "Exakte Alarme",
     on: "An",
     off: "Aus",
-    notificationsOff: "Ohne Mitteilungen erscheinen Erinnerungen nur in Rollcue.",
-    exactAlarmsOff: "Ohne exakte Alarme kann Android Erinnerungen verspätet zeigen.",
+    notificationsOff: "Erinnerungen nur in der App.",
+    exactAlarmsOff: "Erinnerungen sind evtl. verspätet.",
   },
   language: {
     title: "Sprache",

@@ -12,8 +12,8 @@ export const settings = {
     exactAlarms: "Exact alarms",
     on: "On",
     off: "Off",
-    notificationsOff: "Without notifications, reminders appear only inside Rollcue.",
-    exactAlarmsOff: "Without exact alarms, Android can deliver reminders late.",
+    notificationsOff: "Reminders appear only in the app.",
+    exactAlarmsOff: "Reminders can arrive late.",
   },
   language: {
     title: "Language",

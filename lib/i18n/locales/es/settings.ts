@@ -12,8 +12,8 @@ export const settings = {
     exactAlarms: "Alarmas exactas",
     on: "Sí",
     off: "No",
-    notificationsOff: "Sin notificaciones, los recordatorios solo aparecen dentro de Rollcue.",
-    exactAlarmsOff: "Sin alarmas exactas, Android puede retrasar los recordatorios.",
+    notificationsOff: "Solo verás recordatorios en la app.",
+    exactAlarmsOff: "Los recordatorios pueden retrasarse.",
   },
   language: {
     title: "Idioma",

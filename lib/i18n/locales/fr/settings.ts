@@ -12,8 +12,8 @@ export const settings = {
     exactAlarms: "Alarmes exactes",
     on: "Oui",
     off: "Non",
-    notificationsOff: "Sans notifications, les rappels n’apparaissent que dans Rollcue.",
-    exactAlarmsOff: "Sans alarmes exactes, Android peut retarder les rappels.",
+    notificationsOff: "Les rappels restent dans l’app.",
+    exactAlarmsOff: "Les rappels peuvent tarder.",
   },
   language: {
     title: "Langue",

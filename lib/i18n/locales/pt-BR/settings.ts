@@ -12,8 +12,8 @@ export const settings = {
     exactAlarms: "Alarmes exatos",
     on: "Sim",
     off: "Não",
-    notificationsOff: "Sem notificações, os lembretes aparecem só dentro do Rollcue.",
-    exactAlarmsOff: "Sem alarmes exatos, o Android pode atrasar os lembretes.",
+    notificationsOff: "Lembretes aparecem só no app.",
+    exactAlarmsOff: "Os lembretes podem atrasar.",
   },
   language: {
     title: "Idioma",
