@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -14,10 +14,10 @@ import { DEFAULT_LIST_OPTIONS } from "@/lib/relations/listView";
 import type { ListName } from "@/lib/relations/snapshotLists";
 import { useSnapshot } from "@/lib/relations/useProfileLists";
 
-import { ListsHeaderActions } from "./ListsHeaderActions";
-import { ListTabs } from "./ListTabs";
 import { ListContent } from "./ListContent";
+import { ListsHeaderActions } from "./ListsHeaderActions";
 import { ListsLoader } from "./ListsLoader";
+import { ListTabs } from "./ListTabs";
 import { PersonListSkeleton } from "./PersonListSkeleton";
 
 function ListsSkeleton({ listName }: { listName: ListName }): ReactNode {
@@ -71,7 +71,16 @@ function ProfileListsScreen({
 export function ListsScreen({ listName }: { listName: ListName }): ReactNode {
   const { t } = useTranslation();
   const profile = useActiveProfile();
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) {
+    setHasBeenFocused(true);
+  }
 
+  // The native tabs of iOS mount every screen at launch, which must not read a snapshot.
+  if (!hasBeenFocused) {
+    return <Screen>{null}</Screen>;
+  }
   if (profile !== undefined) {
     return <ProfileListsScreen profile={profile} listName={listName} />;
   }

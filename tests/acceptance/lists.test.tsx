@@ -1,9 +1,9 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { answerYes, getRowHandles, openList } from "@/tests/support/lists";
 import { addTestPost } from "@/tests/support/posts";
 import { addImportedProfile, openImportedProfile } from "@/tests/support/relations";
-import { pressControl, renderSignedInApp } from "@/tests/support/renderApp";
+import { advanceTimers, pressControl, renderSignedInApp } from "@/tests/support/renderApp";
 
 const EXPORT = { followers: ["a", "b", "c"], following: ["b", "c", "d"] };
 
@@ -12,7 +12,7 @@ test("acceptance 4: a confirmed follow moves the person from Fans to Mutual", as
   await renderSignedInApp(scope, "/lists");
 
   await pressControl("Follow @a");
-  await pressControl("Open in Instagram");
+  await pressControl(/Open in Instagram/);
   await answerYes(scope.services);
 
   expect(getRowHandles()).toEqual([]);
@@ -26,7 +26,9 @@ test("acceptance 6: one tap in the header switcher shows the other profile's lis
   const app = await renderSignedInApp(scope, "/lists");
   expect(getRowHandles()).toEqual(["shop.fan"]);
 
-  await pressControl("@studio", "radio");
+  // The native tabs of iOS also mount the Queue, whose switcher comes later.
+  await fireEvent.press(screen.getAllByLabelText("@studio")[0]);
+  await advanceTimers();
 
   expect(getRowHandles()).toEqual(["a"]);
   expect(app.getPathname()).toBe("/lists");

@@ -11,6 +11,7 @@ import {
   createNumberedRelations,
   createRelation,
   type ExportInput,
+  getSnapshot,
   openImportedProfile,
   silenceReportedErrors,
 } from "@/tests/support/relations";
@@ -36,7 +37,7 @@ async function renderLists(listName = "fans", input: ExportInput = EXPORT) {
 
 async function visitFan() {
   await pressControl("Follow @ada");
-  await pressControl("Open in Instagram");
+  await pressControl(/Open in Instagram/);
 }
 
 async function navigateTo(path: string) {
@@ -45,6 +46,18 @@ async function navigateTo(path: string) {
 }
 
 describe("the lists", () => {
+  test("a launch on another tab reads no snapshot", async () => {
+    const { scope, profileId } = await openImportedProfile(EXPORT);
+    const getMany = jest.spyOn(scope.services.keyValueStorage, "getMany");
+    const { id } = getSnapshot(scope, profileId).followers.handles;
+
+    await renderSignedInApp(scope);
+
+    expect(getMany.mock.calls.join()).not.toContain(id);
+    await navigateTo("/lists");
+    expect(getMany.mock.calls.join()).toContain(id);
+  });
+
   test("a profile without data leads to its import", async () => {
     const scope = await openTestScope();
     const profileId = await addTestProfile(scope);
@@ -168,7 +181,7 @@ describe("the action sheet", () => {
     expect(screen.getByText("Unfollowed")).toBeOnTheScreen();
 
     await pressControl("Follow @ben");
-    await pressControl("I didn’t unfollow them");
+    await pressControl(/I didn’t unfollow them/);
 
     expect(getRowHandles()).toEqual(["ada"]);
   });
@@ -244,13 +257,13 @@ describe("the question on return", () => {
 describe("review, insights and search", () => {
   async function renderReview() {
     const rendered = await renderLists("fans", { followers: ["ada", "ben"] });
-    await pressControl("Review");
+    await pressControl(/Review$/);
     return rendered;
   }
 
   test("one tap on return confirms and shows the next person", async () => {
     const { services } = await renderReview();
-    await pressControl("Follow");
+    await pressControl(/Follow$/);
 
     await answerYes(services);
 

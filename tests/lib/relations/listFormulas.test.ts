@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { SORT_ORDERS } from "@/lib/relations/profileLists";
 import type { Relation } from "@/lib/relations/relation";
