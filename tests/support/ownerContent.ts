@@ -45,7 +45,6 @@ export async function populateAllTables(scope: TestScope) {
     postingSchedules: [
       { profileId, times: [{ id: "time", hours: 9, minutes: 30, weekdays: [1, 5] }] },
     ],
-    captionDrafts: [{ formKey: "new", profileId, caption: "Unsaved" }],
     hashtagSets: [{ id: "set", profileId, name: "Film", hashtags: ["#film", "#35mm"] }],
     captionDrafts: [{ formKey: "new", profileId, caption: "Unsaved" }],
   }));
