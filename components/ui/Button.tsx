@@ -60,7 +60,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       feedback={hasGlow ? "submit" : "tap"}

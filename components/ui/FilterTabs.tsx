@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactNode, useEffect, useRef } from "react";
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { GUTTER } from "@/lib/theme/metrics";
@@ -22,12 +22,12 @@ export function FilterTabs<Value extends string>({
   onChange,
 }: FilterTabsProps<Value>): ReactNode {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
-  const tabOffsets = useRef(new Map<Value, number>());
+  const [tabOffsets, setTabOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = tabOffsets[value] ?? 0;
 
   useEffect(() => {
-    const offset = tabOffsets.current.get(value) ?? 0;
-    scrollView.current?.scrollTo({ x: Math.max(0, offset - PREVIOUS_TAB_REVEAL) });
-  }, [value]);
+    scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - PREVIOUS_TAB_REVEAL) });
+  }, [selectedOffset]);
 
   return (
     <View role="tablist" className="border-b border-white/[0.07]">
@@ -46,7 +46,9 @@ export function FilterTabs<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               feedback="selection"
-              onLayout={(event) => tabOffsets.current.set(tab.value, event.nativeEvent.layout.x)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabOffsets((offsets) => ({ ...offsets, [tab.value]: layout.x }))
+              }
               onPress={() => onChange(tab.value)}
               className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 border-b-2 ${isSelected ? "border-accent-400" : "border-transparent"}`}
             >
