@@ -30,6 +30,7 @@ export function LaterButton({ post, onError, onReschedule }: LaterButtonProps): 
     return (
       <Button
         variant="secondary"
+        className="shrink"
         label={t("queue.later")}
         isBusy={snooze.isPending}
         onPress={snooze.run}
@@ -39,6 +40,7 @@ export function LaterButton({ post, onError, onReschedule }: LaterButtonProps): 
   return (
     <Button
       variant="secondary"
+      className="shrink"
       label={t("queue.post.reschedule")}
       onPress={() => {
         onReschedule?.();

@@ -72,7 +72,11 @@ export function PostNowScreen({
         {t("queue.post.checkProfile", { handle: profile.handle })}
       </Text>
       <View className="flex-row gap-2">
-        {status === "due" && <LaterButton post={post} />}
+        {status === "due" && (
+          <View className="max-w-[45%] flex-row">
+            <LaterButton post={post} />
+          </View>
+        )}
         <Button
           label={t("queue.post.share")}
           isBusy={share.isPending}

@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
@@ -14,8 +15,9 @@ import { useOwnerScope } from "@/lib/storage/ownerScope";
 
 import { StatusBadge } from "./StatusBadge";
 
-/** Of the window's height. Leaves room for the start of the caption above the buttons. */
-const MAX_PHOTO_HEIGHT_FRACTION = 0.52;
+/** The screen's header and footer, the card's header, and two lines of the caption. */
+const RESERVED_HEIGHT = 370;
+const MIN_PHOTO_HEIGHT = 160;
 
 interface PostPreviewProps {
   post: QueuedPost;
@@ -28,7 +30,9 @@ export function PostPreview({ post, profile, status }: PostPreviewProps): ReactN
   const { t } = useTranslation();
   const { formatTime, formatWeekdayDate } = useFormatter();
   const { store } = useOwnerScope();
-  const windowHeight = useWindowDimensions().height;
+  const insets = useSafeAreaInsets();
+  const availableHeight =
+    useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
   const { crop, imageName, thumbnailName } = post.photo;
   const time = getPostTime(post);
 
@@ -47,7 +51,7 @@ export function PostPreview({ post, profile, status }: PostPreviewProps): ReactN
         </View>
         <StatusBadge status={status} />
       </View>
-      <View className="overflow-hidden bg-black">
+      <View className="items-center overflow-hidden bg-black">
         {/* Fills the sides of a photo that is limited by its height. */}
         <Image
           aria-hidden
@@ -64,7 +68,7 @@ export function PostPreview({ post, profile, status }: PostPreviewProps): ReactN
           style={{
             aspectRatio: crop.width / crop.height,
             width: "100%",
-            maxHeight: windowHeight * MAX_PHOTO_HEIGHT_FRACTION,
+            maxHeight: Math.max(MIN_PHOTO_HEIGHT, availableHeight),
           }}
         />
       </View>

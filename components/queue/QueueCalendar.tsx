@@ -1,5 +1,5 @@
 import { lightFormat } from "date-fns/lightFormat";
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
@@ -28,9 +28,7 @@ export function QueueCalendar({ posts, now, header }: QueueCalendarProps): React
   const { formatWeekdayDate } = useFormatter();
   const bottomInset = useBottomInset();
   const [selectedDay, setSelectedDay] = useState(now);
-  // The day keys depend on the time zone, which can have changed whenever `now` has.
-  // eslint-disable-next-line react-hooks/exhaustive-deps
-  const postsByDay = useMemo(() => groupPostsByDay(posts), [posts, now]);
+  const postsByDay = groupPostsByDay(posts);
   const dayPosts = postsByDay.get(getDayKey(selectedDay)) ?? [];
 
   return (

@@ -2,6 +2,7 @@ import { type Href, router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Sheet } from "@/components/ui/Sheet";
@@ -32,6 +33,7 @@ function PlanningSheet({ profile, onClose }: { profile: Profile; onClose(): void
         description={t("queue.planning.hashtagSetsHint")}
         onPress={() => openRoute(`/hashtag-sets/${profile.id}`)}
       />
+      <Button variant="secondary" label={t("common.cancel")} onPress={onClose} />
     </Sheet>
   );
 }

@@ -175,8 +175,11 @@ export function swapPostTimes(scope: OwnerScope, firstId: string, secondId: stri
     const now = scope.services.clock.now();
     const first = getPost(data, firstId);
     const second = getPost(data, secondId);
-    if ([first, second].some((post) => getPostStatus(post, now) !== "scheduled")) {
-      throw new UserError("queue.errors.swapUnscheduled");
+    for (const post of [first, second]) {
+      if (getPostStatus(post, now) !== "scheduled") {
+        throw new UserError("queue.errors.swapUnscheduled");
+      }
+      throwIfError(validateScheduledAt(new Date(post.scheduledAt), now));
     }
     const firstMoved = withPostFields(
       data,

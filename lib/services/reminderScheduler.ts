@@ -1,7 +1,7 @@
 /** "undetermined" means that a request shows the system's dialog; "denied" that it does not. */
 export type PermissionStatus = "granted" | "denied" | "undetermined";
 
-export interface ReminderPayload {
+interface ReminderPayload {
   title: string;
   body: string;
   imageUri: string;

@@ -372,7 +372,7 @@ describe("Post Now", () => {
 
     await pressControl("Post options");
     await pressControl(/Delete post/);
-    await pressControl("Delete post");
+    await pressControl("Delete");
 
     expect(screen.getByText("No photos queued.")).toBeOnTheScreen();
   });

@@ -76,6 +76,14 @@ test("acceptance 10: removing a profile removes its posts, and no reminder fires
   await expect(app.getText("@clay_and_kiln")).toHaveCount(0);
 });
 
+test("the Queue tab counts the due posts of all profiles", async ({ app, page }) => {
+  await app.launchSignedIn("/", { hasRelations: false });
+
+  await app.advanceClock(26 * 60);
+
+  await expect(page.locator('a[role=tab][href="/queue"]')).toContainText("3");
+});
+
 test("the question after sharing survives a restart", async ({ app }) => {
   await openDuePost(app);
   await app.getButton("Copy caption & open").click();

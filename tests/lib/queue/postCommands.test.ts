@@ -276,6 +276,16 @@ describe("swapPostTimes", () => {
     expect(actual).toEqual([second.scheduledAt, first.scheduledAt]);
   });
 
+  test("applies the 2-minute rule", async () => {
+    const imminentPost = await addTestPost(scope, profileId);
+    advanceClock(scope, 59);
+    const laterPost = await addTestPost(scope, profileId);
+
+    const actual = swapPostTimes(scope, laterPost.id, imminentPost.id);
+
+    await expect(actual).rejects.toMatchObject(createRefusal("timeTooEarly"));
+  });
+
   test("refuses a due post", async () => {
     const duePost = await addDuePost();
     const scheduledPost = await addTestPost(scope, profileId);

@@ -160,7 +160,9 @@ class QueueSimulation {
   async swap(firstIndex: number, secondIndex: number) {
     const [first, second] = [this.getPost(firstIndex), this.getPost(secondIndex)];
     if (first && second) {
-      const isPermitted = this.isScheduled(first) && this.isScheduled(second);
+      const isPermitted = [first, second].every(
+        (post) => !post.isPosted && post.timestamp >= this.now + 2 * MINUTE_MS,
+      );
       await this.applyCommand(swapPostTimes(this.scope, first.id, second.id), isPermitted, () => {
         [first.timestamp, second.timestamp] = [second.timestamp, first.timestamp];
         first.snoozeCount = second.snoozeCount = 0;
