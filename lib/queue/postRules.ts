@@ -12,7 +12,7 @@ import type { QueuedPost } from "./records";
 export const MAX_CAPTION_LENGTH = 2200;
 /** Across all profiles. iOS keeps at most 64 pending notifications. */
 export const MAX_SCHEDULED_POST_COUNT = 60;
-export const MIN_LEAD_MINUTES = 2;
+const MIN_LEAD_MINUTES = 2;
 export const MAX_LEAD_DAYS = 365;
 export const SNOOZE_MINUTES = 15;
 export const MAX_SNOOZE_COUNT = 10;

@@ -7,7 +7,15 @@ import { Platform } from "react-native";
 
 import { createPostingServices } from "@/lib/device/postingServices";
 
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+// Loading expo-notifications needs Android modules that jest-expo does not provide.
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  isRunningInExpoGo: () => false,
+  requireNativeModule: () => ({
+    addListener: () => {},
+    getRegistrationInfoAsync: async () => null,
+  }),
+}));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("expo-media-library", () => ({
   requestPermissionsAsync: jest.fn(),
