@@ -16,9 +16,9 @@ import { useLoadedValue } from "@/lib/async/useLoadedValue";
 import { useFormatter } from "@/lib/i18n/FormatterContext";
 import type { Profile } from "@/lib/profiles/records";
 import type { ProfileLists } from "@/lib/relations/profileLists";
-import type { SnapshotDiff } from "@/lib/relations/records";
+import type { SnapshotDiff, StoredList } from "@/lib/relations/records";
+import { createRowSet, type OrderedRows, orderRows } from "@/lib/relations/rowSet";
 import { findSnapshotDiff } from "@/lib/relations/snapshotRules";
-import { listByDate } from "@/lib/relations/sortedRelations";
 import { readStoredList } from "@/lib/relations/storedList";
 import { useOwnerData, useOwnerScope } from "@/lib/storage/ownerScope";
 
@@ -38,10 +38,9 @@ function ChangeList({ profile, diff, lists }: ChangeListProps): ReactNode {
   const changes = useLoadedValue(
     useCallback(async () => {
       const slicer = createTimeSlicer();
-      return {
-        gained: listByDate(await readStoredList(store.readBlob, diff.gained, slicer)),
-        lost: listByDate(await readStoredList(store.readBlob, diff.lost, slicer)),
-      };
+      const readRows = async (list: StoredList): Promise<OrderedRows> =>
+        orderRows(createRowSet(await readStoredList(store.readBlob, list, slicer)), "newest");
+      return { gained: await readRows(diff.gained), lost: await readRows(diff.lost) };
     }, [store, diff]),
   );
 

@@ -46,7 +46,7 @@ export function InsightsScreen({ profile }: { profile: Profile }): ReactNode {
           <ScreenBody>
             <View className="gap-6 pt-1">
               <View>
-                <FollowerTotal total={lists.counts.followedBy} importCounts={importCounts} />
+                <FollowerTotal total={lists.followedBy.count} importCounts={importCounts} />
                 <SnapshotBanners snapshot={snapshot} now={now} />
               </View>
               <RelationshipSplit profileId={profile.id} lists={lists} />

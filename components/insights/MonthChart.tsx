@@ -20,8 +20,8 @@ interface MonthChartProps {
 export function MonthChart({ lists, snapshot }: MonthChartProps): ReactNode {
   const { t } = useTranslation();
   const { formatPattern } = useFormatter();
-  const followers = lists.getRows("followedBy", "newest");
-  const undatedCount = followers.length - countDatedRelations(followers);
+  const followers = lists.followedBy.relations;
+  const undatedCount = followers.byName.length - countDatedRelations(followers);
   const months = countFollowersByMonth(followers, new Date(getCaptureTime(snapshot)));
 
   if (months.length === 0) {

@@ -28,8 +28,8 @@ function FollowBackRate({ lists }: { lists: ProfileLists }): ReactNode {
           {rate === null
             ? t("insights.followBack.none")
             : t("insights.followBack.detail", {
-                mutual: formatNumber(lists.counts.mutual),
-                follows: formatNumber(lists.counts.follows),
+                mutual: formatNumber(lists.mutual.count),
+                follows: formatNumber(lists.follows.count),
               })}
         </Text>
       </View>
@@ -52,16 +52,16 @@ export function RelationshipSplit({ profileId, lists }: RelationshipSplitProps):
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatter();
   const activateProfile = useActivateProfile();
-  const total = SPLIT_LIST_NAMES.reduce((sum, name) => sum + lists.counts[name], 0);
+  const total = SPLIT_LIST_NAMES.reduce((sum, name) => sum + lists[name].count, 0);
 
   return (
     <Section title={t("insights.split.title")}>
       <Card>
         <View className="py-1.5">
           {SPLIT_LIST_NAMES.map((list) => {
-            const fraction = total === 0 ? 0 : lists.counts[list] / total;
+            const fraction = total === 0 ? 0 : lists[list].count / total;
             const name = t(`lists.names.${list}`);
-            const value = formatNumber(lists.counts[list]);
+            const value = formatNumber(lists[list].count);
             const percent = formatPercent(fraction);
             return (
               <Touchable

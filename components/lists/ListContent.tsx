@@ -64,7 +64,7 @@ export function ListContent({
           <Button
             variant="secondary"
             className="mt-1.5"
-            label={t("lists.showAll", { total: formatNumber(lists.counts.followedBy) })}
+            label={t("lists.showAll", { total: formatNumber(lists.followedBy.count) })}
             onPress={() => onChangeOptions({ showsAllFollowers: true })}
           />
         )

@@ -8,7 +8,7 @@ import { Divider } from "@/components/ui/RowGroup";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetOption } from "@/components/ui/SheetOption";
 import { type ListView, RECENT_FOLLOW_DAYS } from "@/lib/relations/listView";
-import { SORT_ORDERS } from "@/lib/relations/profileLists";
+import { SORT_ORDERS } from "@/lib/relations/rowSet";
 
 export function getOptionsTitle({ listName }: ListView, t: TFunction): string {
   return listName === "nonFollowers"

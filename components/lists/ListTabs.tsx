@@ -5,22 +5,23 @@ import { View } from "react-native";
 
 import { FilterTabs } from "@/components/ui/FilterTabs";
 import { useFormatter } from "@/lib/i18n/FormatterContext";
+import type { ProfileLists } from "@/lib/relations/profileLists";
 import { LIST_NAMES, type ListName } from "@/lib/relations/snapshotLists";
 
 interface ListTabsProps {
   listName: ListName;
   /** Absent while the lists load. */
-  counts?: Record<ListName, number>;
+  lists?: ProfileLists;
 }
 
 /** The selected tab is the route's `list` parameter, so other screens can link to a list. */
-export function ListTabs({ listName, counts }: ListTabsProps): ReactNode {
+export function ListTabs({ listName, lists }: ListTabsProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const tabs = LIST_NAMES.map((value) => ({
     value,
     label: t(`lists.names.${value}`),
-    count: counts && formatNumber(counts[value]),
+    count: lists && formatNumber(lists[value].count),
   }));
   return (
     <View className="mt-1.5">

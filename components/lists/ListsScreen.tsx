@@ -53,7 +53,7 @@ function ProfileListsScreen({
       <ListsLoader profile={profile} skeleton={<ListsSkeleton listName={listName} />}>
         {(lists, loadedSnapshot) => (
           <>
-            <ListTabs listName={listName} counts={lists.counts} />
+            <ListTabs listName={listName} lists={lists} />
             <ListContent
               profile={profile}
               snapshot={loadedSnapshot}

@@ -4,9 +4,10 @@ import { useWindowDimensions } from "react-native";
 
 import { useBottomInset } from "@/components/ui/Screen";
 import type { Profile } from "@/lib/profiles/records";
-import type { ProfileLists } from "@/lib/relations/profileLists";
+import { getRelationship, type ProfileLists } from "@/lib/relations/profileLists";
 import type { Relation } from "@/lib/relations/relation";
 import { getReviewListName, type Relationship } from "@/lib/relations/relationship";
+import { type OrderedRows, takeRows } from "@/lib/relations/rowSet";
 import { useListDecisions } from "@/lib/relations/useListDecisions";
 import { GUTTER } from "@/lib/theme/metrics";
 
@@ -21,7 +22,7 @@ const MIN_WIDTH_WITH_AVATARS = 340;
 interface PersonListProps {
   profile: Profile;
   lists: ProfileLists;
-  rows: readonly Relation[];
+  rows: OrderedRows;
   /** The list returns to its first row when this changes. */
   viewKey: string;
   /** In a list of followers, someone who is followed back gets a "Following" button. */
@@ -56,7 +57,7 @@ export function PersonList({
   if (paging.viewKey !== viewKey) {
     setPaging({ viewKey, rowCount: PAGE_SIZE });
   }
-  const pagedRows = useMemo(() => rows.slice(0, paging.rowCount), [rows, paging.rowCount]);
+  const pagedRows = useMemo(() => takeRows(rows, paging.rowCount), [rows, paging.rowCount]);
   const decisions = {
     fans: useListDecisions(profile.id, "fans"),
     nonFollowers: useListDecisions(profile.id, "nonFollowers"),
@@ -67,7 +68,7 @@ export function PersonList({
   }, [viewKey]);
 
   function getMark(handle: string, relationship: Relationship): PersonRowProps["mark"] {
-    const pendingAction = lists.getPendingAction(handle);
+    const pendingAction = lists.pendingActionsByHandle.get(handle);
     const listName = getReviewListName(relationship);
     if (pendingAction !== undefined || listName === null) {
       return pendingAction?.kind;
@@ -79,7 +80,7 @@ export function PersonList({
   }
 
   function renderRow({ item: { handle, since } }: { item: Relation }): ReactElement {
-    const relationship = lists.getRelationship(handle);
+    const relationship = getRelationship(lists, handle);
     const followedAction = isFollowerList ? "following" : "unfollow";
     return (
       <PersonRow
@@ -116,7 +117,7 @@ export function PersonList({
         <ProfileActionSheet
           profile={profile}
           handle={selectedHandle}
-          relationship={lists.getRelationship(selectedHandle)}
+          relationship={getRelationship(lists, selectedHandle)}
           onClose={() => setSelectedHandle(null)}
         />
       )}

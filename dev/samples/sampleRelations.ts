@@ -1,5 +1,4 @@
-
-import type { Relation } from "@/lib/relations/relation";
+import type { ExportedRelations, Relation } from "@/lib/relations/relation";
 import { saveSnapshot } from "@/lib/relations/saveSnapshot";
 import type { OwnerScope } from "@/lib/storage/ownerScope";
 import { getUnixTime, subDays } from "date-fns";
@@ -32,7 +31,11 @@ function getSpreadFraction(index: number): number {
   return (index * 0.618033988749895) % 1;
 }
 
-function createRelations(audience: Audience, now: Date, hasLongestHandles: boolean) {
+function createRelations(
+  audience: Audience,
+  now: Date,
+  hasLongestHandles: boolean,
+): ExportedRelations {
   const { firstIndex, fanCount, mutualCount, nonFollowerCount } = audience;
   const personCount = fanCount + mutualCount + nonFollowerCount;
   const followers: Relation[] = [];
@@ -63,7 +66,7 @@ function createRelations(audience: Audience, now: Date, hasLongestHandles: boole
 async function loadHistory(
   scope: OwnerScope,
   profileId: string,
-  { followers, following }: { followers: Relation[]; following: Relation[] },
+  { followers, following }: ExportedRelations,
 ): Promise<void> {
   const now = scope.services.clock.now();
   const olderCounts = OLDER_IMPORTS.map(({ ageDays, followerRatio }) => ({

@@ -19,7 +19,7 @@ export interface CsvExport {
   columnTitles: [string, string, string];
   /** The language in which the owner's spreadsheet probably reads dates. */
   dateLocale: Locale;
-  rows: readonly Relation[];
+  rows: Iterable<Relation>;
 }
 
 function listMonthNames({ localize }: Locale): string[] {
@@ -58,10 +58,16 @@ export async function shareCsv(
   // Without the byte order mark, Excel does not read accented column titles as UTF-8.
   await appendLines(Papa.BYTE_ORDER_MARK + Papa.unparse([columnTitles], config));
   const slicer = createTimeSlicer();
-  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_WRITE) {
-    const batch = rows.slice(startIndex, startIndex + ROWS_PER_WRITE);
-    await appendLines(Papa.unparse(batch.map(createCells), config));
-    await slicer.yieldIfDue();
+  const records: string[][] = [];
+  for (const row of rows) {
+    if (records.length === ROWS_PER_WRITE) {
+      await appendLines(Papa.unparse(records.splice(0), config));
+      await slicer.yieldIfDue();
+    }
+    records.push(createCells(row));
+  }
+  if (records.length > 0) {
+    await appendLines(Papa.unparse(records, config));
   }
   await sharing.shareFile(file.uri, "text/csv");
 }

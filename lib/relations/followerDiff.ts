@@ -2,12 +2,7 @@ import { createSetInSlices } from "@/lib/async/slicedArrays";
 import type { TimeSlicer } from "@/lib/async/timeSlicer";
 
 import type { Relation } from "./relation";
-import {
-  countDatedRelations,
-  filterRelations,
-  listByDate,
-  type SortedRelations,
-} from "./sortedRelations";
+import { filterRelations, getOldestDate, type SortedRelations } from "./sortedRelations";
 
 export interface ImportedFollowers {
   followers: SortedRelations;
@@ -21,11 +16,7 @@ export interface FollowerDiff {
 
 /** The earliest follow date, in Unix seconds, from which the list is known to be complete. */
 function getCoverageStart({ followers, hasPartialDateRange }: ImportedFollowers): number {
-  if (!hasPartialDateRange) {
-    return -Infinity;
-  }
-  const byDate = listByDate(followers);
-  return byDate[countDatedRelations(byDate) - 1]?.since ?? Infinity;
+  return hasPartialDateRange ? (getOldestDate(followers) ?? Infinity) : -Infinity;
 }
 
 /** The followers of `source` that `other` lacks although its date range covers them. */

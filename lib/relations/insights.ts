@@ -10,8 +10,7 @@ import {
 
 import type { ProfileLists } from "./profileLists";
 import type { ImportCount } from "./records";
-import type { Relation } from "./relation";
-import { countDatedRelations, countLeadingRelations } from "./sortedRelations";
+import { countDatedRelations, getOldestDate, type SortedRelations } from "./sortedRelations";
 
 const MIN_MONTH_COUNT = 6;
 /** Instagram opened in October 2010, so an earlier date is an error in the export. */
@@ -51,23 +50,17 @@ export function getFollowerTrend(importCounts: readonly ImportCount[]): Follower
 }
 
 /** The fraction of followed people who follow back, or null when the profile follows nobody. */
-export function getFollowBackRate({ counts }: ProfileLists): number | null {
-  return counts.follows === 0 ? null : counts.mutual / counts.follows;
+export function getFollowBackRate({ follows, mutual }: ProfileLists): number | null {
+  return follows.count === 0 ? null : mutual.count / follows.count;
 }
 
 /** Returns every month from the oldest follower's to that of `captureTime`, oldest first. */
-export function countFollowersByMonth(
-  newestFirst: readonly Relation[],
-  captureTime: Date,
-): MonthCount[] {
-  const oldestSince = newestFirst[countDatedRelations(newestFirst) - 1]?.since ?? null;
+export function countFollowersByMonth(followers: SortedRelations, captureTime: Date): MonthCount[] {
+  const oldestSince = getOldestDate(followers);
   if (oldestSince === null) {
     return [];
   }
-  const countSince = (date: Date): number => {
-    const startTime = getUnixTime(date);
-    return countLeadingRelations(newestFirst, ({ since }) => since !== null && since >= startTime);
-  };
+  const countSince = (date: Date): number => countDatedRelations(followers, getUnixTime(date));
   const start = min([
     max([fromUnixTime(oldestSince), EARLIEST_MONTH]),
     subMonths(captureTime, MIN_MONTH_COUNT - 1),

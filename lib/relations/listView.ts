@@ -2,10 +2,18 @@ import { getUnixTime, subDays } from "date-fns";
 
 import { normalizeHandle } from "@/lib/profiles/handle";
 
-import { type ProfileLists, reverseDatedRows, type SortOrder } from "./profileLists";
-import type { Relation } from "./relation";
+import type { ProfileLists } from "./profileLists";
+import {
+  filterRowSet,
+  type OrderedRows,
+  orderRows,
+  ROW_COMPARATORS,
+  type RowSet,
+  type SortOrder,
+  takeRows,
+  withoutHandles,
+} from "./rowSet";
 import type { ListName } from "./snapshotLists";
-import { compareByName } from "./sortedRelations";
 
 export const RECENT_FOLLOWER_COUNT = 100;
 export const RECENT_FOLLOW_DAYS = 7;
@@ -33,24 +41,16 @@ export const DEFAULT_LIST_OPTIONS: Omit<ListView, "listName"> = {
 };
 
 export interface VisibleRows {
-  rows: readonly Relation[];
+  rows: OrderedRows;
   /** Whether `rows` holds only the newest followers. */
   isLimited: boolean;
   /** The number of rows that match the search but not the filters. */
   hiddenCount: number;
 }
 
-export function excludeRecentFollows(rows: readonly Relation[], now: Date): Relation[] {
+export function withoutRecentFollows(rowSet: RowSet, now: Date): RowSet {
   const recentStart = getUnixTime(subDays(now, RECENT_FOLLOW_DAYS));
-  return rows.filter(({ since }) => since === null || since < recentStart);
-}
-
-function selectRecentFollowers(lists: ProfileLists, order: SortOrder): Relation[] {
-  const rows = lists.getRows("followedBy", "newest").slice(0, RECENT_FOLLOWER_COUNT);
-  if (order === "name") {
-    return rows.sort(compareByName);
-  }
-  return order === "newest" ? rows : reverseDatedRows(rows);
+  return filterRowSet(rowSet, ({ since }) => since === null || since < recentStart);
 }
 
 export function selectVisibleRows(
@@ -64,19 +64,21 @@ export function selectVisibleRows(
     view.listName === "followedBy" &&
     query === "" &&
     !view.showsAllFollowers &&
-    lists.counts.followedBy > RECENT_FOLLOWER_COUNT;
+    lists.followedBy.count > RECENT_FOLLOWER_COUNT;
   if (isLimited) {
-    return { rows: selectRecentFollowers(lists, view.order), isLimited, hiddenCount: 0 };
+    const rows = takeRows(orderRows(lists.followedBy, "newest"), RECENT_FOLLOWER_COUNT);
+    return { rows: rows.sort(ROW_COMPARATORS[view.order]), isLimited, hiddenCount: 0 };
   }
 
-  const isMatch = (row: Relation): boolean => row.handle.includes(query);
-  const matches = lists.getRows(view.listName, view.order, query === "" ? undefined : isMatch);
-  let rows = matches;
+  const list = lists[view.listName];
+  const matches = query === "" ? list : filterRowSet(list, (row) => row.handle.includes(query));
+  let visible = matches;
   if (view.listName === "nonFollowers" && view.hidesKept) {
-    rows = rows.filter((row) => !keptHandles.has(row.handle));
+    visible = withoutHandles(visible, keptHandles);
   }
   if (view.listName === "nonFollowers" && view.hidesRecentFollows) {
-    rows = excludeRecentFollows(rows, now);
+    visible = withoutRecentFollows(visible, now);
   }
-  return { rows, isLimited, hiddenCount: matches.length - rows.length };
+  const hiddenCount = matches.count - visible.count;
+  return { rows: orderRows(visible, view.order), isLimited, hiddenCount };
 }

@@ -1,10 +1,10 @@
 import type { OwnerScope } from "@/lib/storage/ownerScope";
 
 import { selectListRecords, withoutReviewStep, withReviewStep } from "./decisionRules";
-import { excludeRecentFollows } from "./listView";
+import { withoutRecentFollows } from "./listView";
 import type { ProfileLists } from "./profileLists";
 import type { KeepMark, ReviewListName, ReviewStep } from "./records";
-import type { Relation } from "./relation";
+import { type OrderedRows, orderRows, withoutHandles } from "./rowSet";
 
 export interface ReviewOptions {
   listName: ReviewListName;
@@ -21,12 +21,16 @@ export function selectUnreviewedRows(
   { listName, hidesRecentFollows }: ReviewOptions,
   decisions: readonly KeepMark[],
   now: Date,
-): readonly Relation[] {
-  const decidedHandles = new Set(decisions.map((decision) => decision.handle));
-  const isUndecided = ({ handle }: Relation): boolean =>
-    !decidedHandles.has(handle) && lists.getPendingAction(handle) === undefined;
-  const rows = lists.getRows(listName, listName === "fans" ? "newest" : "oldest", isUndecided);
-  return listName === "nonFollowers" && hidesRecentFollows ? excludeRecentFollows(rows, now) : rows;
+): OrderedRows {
+  const decidedHandles = new Set([
+    ...decisions.map((decision) => decision.handle),
+    ...lists.pendingActionsByHandle.keys(),
+  ]);
+  const undecided = withoutHandles(lists[listName], decidedHandles);
+  if (listName === "fans") {
+    return orderRows(undecided, "newest");
+  }
+  return orderRows(hidesRecentFollows ? withoutRecentFollows(undecided, now) : undecided, "oldest");
 }
 
 export function recordReviewStep({ store }: OwnerScope, step: ReviewStep): Promise<void> {

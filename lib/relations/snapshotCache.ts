@@ -3,7 +3,7 @@ import type { OwnerStore } from "@/lib/storage/ownerStore";
 import type { Snapshot } from "./records";
 import { readSnapshotLists, type SnapshotLists } from "./snapshotLists";
 
-/** Ten ordinary profiles, or three with 100,000 followers. A relation takes about 100 bytes. */
+/** Ten ordinary profiles, or three with 100,000 followers. A relation takes about 120 bytes. */
 const MAX_CACHED_RELATION_COUNT = 350_000;
 
 interface CacheEntry {

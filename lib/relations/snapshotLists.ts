@@ -1,14 +1,10 @@
-import { createSetInSlices, forEachBatch } from "@/lib/async/slicedArrays";
+import { forEachBatch } from "@/lib/async/slicedArrays";
 import { createTimeSlicer } from "@/lib/async/timeSlicer";
 
 import type { Snapshot } from "./records";
 import type { Relation } from "./relation";
-import {
-  filterRelations,
-  findRelation,
-  type SortedRelations,
-  sortRelations,
-} from "./sortedRelations";
+import { createRowSet, type RowSet, withoutHandles } from "./rowSet";
+import { findRelation, sortRelations } from "./sortedRelations";
 import { type ReadBlob, readStoredList } from "./storedList";
 
 export const LIST_NAMES = ["fans", "nonFollowers", "mutual", "follows", "followedBy"] as const;
@@ -16,7 +12,7 @@ export const LIST_NAMES = ["fans", "nonFollowers", "mutual", "follows", "followe
 export type ListName = (typeof LIST_NAMES)[number];
 
 /** The five lists as the export has them, without pending actions. */
-export type SnapshotLists = Record<ListName, SortedRelations>;
+export type SnapshotLists = Record<ListName, RowSet>;
 
 /** A mutual relationship began with the later of its two follows. */
 function createMutualRow(follower: Relation, following: Relation): Relation {
@@ -42,27 +38,23 @@ export async function readSnapshotLists(
   snapshot: Snapshot,
 ): Promise<SnapshotLists> {
   const slicer = createTimeSlicer();
-  const followedBy = await readStoredList(readBlob, snapshot.followers, slicer);
-  const follows = await readStoredList(readBlob, snapshot.following, slicer);
+  const followedBy = createRowSet(await readStoredList(readBlob, snapshot.followers, slicer));
+  const follows = createRowSet(await readStoredList(readBlob, snapshot.following, slicer));
 
   // Instagram limits following to 7,500 people, so the two lists are matched from that side.
+  let fans = followedBy;
+  let nonFollowers = follows;
   const mutualRows: Relation[] = [];
-  await forEachBatch(follows.byName, slicer, (batch) => {
-    for (const following of batch) {
-      const follower = findRelation(followedBy, following.handle);
-      if (follower !== undefined) {
-        mutualRows.push(createMutualRow(follower, following));
-      }
-    }
+  await forEachBatch(follows.relations.byName, slicer, (batch) => {
+    const rows = batch.flatMap((following) => {
+      const follower = findRelation(followedBy.relations, following.handle);
+      return follower ? createMutualRow(follower, following) : [];
+    });
+    const handles = new Set(rows.map((row) => row.handle));
+    fans = withoutHandles(fans, handles);
+    nonFollowers = withoutHandles(nonFollowers, handles);
+    mutualRows.push(...rows);
   });
-  const mutualHandles = await createSetInSlices(mutualRows, slicer, (row) => row.handle);
-  const isOneSided = (row: Relation): boolean => !mutualHandles.has(row.handle);
-
-  return {
-    fans: await filterRelations(followedBy, slicer, isOneSided),
-    nonFollowers: await filterRelations(follows, slicer, isOneSided),
-    mutual: await sortRelations(mutualRows, slicer),
-    follows,
-    followedBy,
-  };
+  const mutual = createRowSet(await sortRelations(mutualRows, slicer));
+  return { fans, nonFollowers, mutual, follows, followedBy };
 }

@@ -25,16 +25,16 @@ export function compareByDate(left: Relation, right: Relation): number {
   return (right.since ?? -Infinity) - (left.since ?? -Infinity);
 }
 
-/** Binary search. `isBefore` must be true for a prefix of `relations` and false for the rest. */
-export function countLeadingRelations(
-  relations: readonly Relation[],
-  isBefore: RelationPredicate,
+/** Binary search. `isBefore` must be true for a prefix of `items` and false for the rest. */
+function countLeadingItems<Item>(
+  items: readonly Item[],
+  isBefore: (item: Item) => boolean,
 ): number {
   let lowIndex = 0;
-  let highIndex = relations.length;
+  let highIndex = items.length;
   while (lowIndex < highIndex) {
     const middleIndex = (lowIndex + highIndex) >>> 1;
-    if (isBefore(relations[middleIndex] as Relation)) {
+    if (isBefore(items[middleIndex] as Item)) {
       lowIndex = middleIndex + 1;
     } else {
       highIndex = middleIndex;
@@ -43,26 +43,30 @@ export function countLeadingRelations(
   return lowIndex;
 }
 
-export function countDatedRelations(byDate: readonly Relation[]): number {
-  return countLeadingRelations(byDate, (relation) => relation.since !== null);
-}
-
-export function findRelation({ byName }: SortedRelations, handle: string): Relation | undefined {
-  const candidate = byName[countLeadingRelations(byName, (relation) => relation.handle < handle)];
-  return candidate?.handle === handle ? candidate : undefined;
-}
-
-/**
- * Returns the relations in date order. `isIncluded` runs in name order, which is also their order
- * in memory: a search of 100,000 handles takes a third of the time that it takes in date order.
- */
-export function listByDate(
+/** Counts the relations that have a date, or only those from `minSince` on. */
+export function countDatedRelations(
   { byName, dateOrder }: SortedRelations,
-  isIncluded?: RelationPredicate,
-): Relation[] {
-  const inclusions = isIncluded && byName.map(isIncluded);
-  const indexes = inclusions ? dateOrder.filter((index) => inclusions[index]) : dateOrder;
-  return indexes.map((index) => byName[index] as Relation);
+  minSince = -Infinity,
+): number {
+  return countLeadingItems(dateOrder, (index) => {
+    const since = byName[index]?.since ?? null;
+    return since !== null && since >= minSince;
+  });
+}
+
+export function getOldestDate(relations: SortedRelations): number | null {
+  const index = relations.dateOrder[countDatedRelations(relations) - 1];
+  return relations.byName[index ?? -1]?.since ?? null;
+}
+
+/** Returns the index in `byName`, or -1. */
+export function findNameIndex({ byName }: SortedRelations, handle: string): number {
+  const index = countLeadingItems(byName, (relation) => relation.handle < handle);
+  return byName[index]?.handle === handle ? index : -1;
+}
+
+export function findRelation(relations: SortedRelations, handle: string): Relation | undefined {
+  return relations.byName[findNameIndex(relations, handle)];
 }
 
 export async function sortRelations(

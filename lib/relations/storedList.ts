@@ -15,7 +15,7 @@ import { parseStoredJson } from "@/lib/storage/versionedRecord";
 
 import type { StoredList } from "./records";
 import type { Relation } from "./relation";
-import { countDatedRelations, listByDate, type SortedRelations } from "./sortedRelations";
+import { countDatedRelations, type SortedRelations } from "./sortedRelations";
 
 export const HANDLE_SEPARATOR = "\n";
 
@@ -26,11 +26,10 @@ const numberArraySchema = z.custom<number[]>(Array.isArray);
 const datesSchema = z.object({ order: numberArraySchema, offsets: numberArraySchema });
 
 async function encodeDates(relations: SortedRelations, slicer: TimeSlicer): Promise<string> {
-  const byDate = listByDate(relations);
   let previousSince = 0;
-  const datedRelations = byDate.slice(0, countDatedRelations(byDate));
-  const offsets = await mapInSlices(datedRelations, slicer, ({ since }) => {
-    const offset = Number(since) - previousSince;
+  const datedIndexes = relations.dateOrder.slice(0, countDatedRelations(relations));
+  const offsets = await mapInSlices(datedIndexes, slicer, (index) => {
+    const offset = Number(relations.byName[index]?.since) - previousSince;
     previousSince += offset;
     return offset;
   });

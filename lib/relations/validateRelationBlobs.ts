@@ -1,13 +1,13 @@
 import { fromUnixTime, isValid } from "date-fns";
 
-import { type Comparator, forEachBatch } from "@/lib/async/slicedArrays";
+import { type Comparator, forEachBatch, mapInSlices } from "@/lib/async/slicedArrays";
 import { createTimeSlicer } from "@/lib/async/timeSlicer";
 import { HANDLE_PATTERN } from "@/lib/profiles/handle";
 import { StorageReadError } from "@/lib/storage/errors";
 
 import { listStoredLists, type TablesWithBlobs } from "./records";
 import type { Relation } from "./relation";
-import { compareByDate, compareByName, listByDate } from "./sortedRelations";
+import { compareByDate, compareByName } from "./sortedRelations";
 import { type ReadBlob, readStoredList } from "./storedList";
 
 function isValidRelation({ handle, since }: Relation): boolean {
@@ -16,7 +16,7 @@ function isValidRelation({ handle, since }: Relation): boolean {
 
 /** The order is strict, so a repeated relation fails too. */
 function isAfterPrevious(
-  relations: readonly Relation[],
+  relations: readonly (Relation | undefined)[],
   index: number,
   compare: Comparator<Relation>,
 ): boolean {
@@ -35,9 +35,8 @@ export async function validateRelationBlobs(
 ): Promise<void> {
   const slicer = createTimeSlicer();
   for (const list of listStoredLists(data)) {
-    const relations = await readStoredList(readBlob, list, slicer);
-    const { byName } = relations;
-    const byDate = listByDate(relations);
+    const { byName, dateOrder } = await readStoredList(readBlob, list, slicer);
+    const byDate = await mapInSlices(dateOrder, slicer, (index) => byName[index]);
     await forEachBatch(byName, slicer, (batch, startIndex) => {
       const isValidBatch = batch.every(
         (relation, index) =>

@@ -12,7 +12,7 @@ test("acceptance 4: a confirmed follow moves the person from Fans to Mutual", as
   await renderSignedInApp(scope, "/lists");
 
   await pressControl("Follow @a");
-  await pressControl(/Open in Instagram/);
+  await pressControl("Open in Instagram");
   await answerYes(scope.services);
 
   expect(getRowHandles()).toEqual([]);

@@ -1,7 +1,8 @@
 import { confirmFollowQuestion } from "@/lib/relations/followCommands";
-import { applyPendingActions } from "@/lib/relations/profileLists";
+import { applyPendingActions, type ProfileLists } from "@/lib/relations/profileLists";
 import type { ActionKind, Snapshot } from "@/lib/relations/records";
 import type { ExportedRelations, Relation } from "@/lib/relations/relation";
+import { orderRows, type SortOrder } from "@/lib/relations/rowSet";
 import { saveSnapshot } from "@/lib/relations/saveSnapshot";
 import { loadSnapshotLists } from "@/lib/relations/snapshotCache";
 import type { ListName } from "@/lib/relations/snapshotLists";
@@ -68,13 +69,17 @@ export async function loadLists(scope: TestScope, profileId: string) {
   );
 }
 
-export function getHandles(rows: readonly { handle: string }[]) {
-  return rows.map((row) => row.handle);
+export function getRows(lists: ProfileLists, listName: ListName, order: SortOrder) {
+  return [...orderRows(lists[listName], order)];
+}
+
+export function getHandles(rows: Iterable<{ handle: string }>) {
+  return [...rows].map((row) => row.handle);
 }
 
 /** Resolves to the handles of one list in name order. */
 export async function loadHandles(scope: TestScope, profileId: string, listName: ListName) {
-  return getHandles((await loadLists(scope, profileId)).getRows(listName, "name"));
+  return getHandles(getRows(await loadLists(scope, profileId), listName, "name"));
 }
 
 /** Resolves to the command that undoes the action. */
@@ -94,9 +99,4 @@ export async function corruptSnapshot(scope: TestScope, profileId: string) {
   const [chunk] = await storage.getMany([key]);
   await storage.removeMany([key]);
   return () => storage.setMany([[key, String(chunk)]]);
-}
-
-/** The app reports an unreadable snapshot with console.warn. */
-export function silenceReportedErrors() {
-  return jest.spyOn(console, "warn").mockImplementation(() => {});
 }

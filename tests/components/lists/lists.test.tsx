@@ -13,7 +13,6 @@ import {
   type ExportInput,
   getSnapshot,
   openImportedProfile,
-  silenceReportedErrors,
 } from "@/tests/support/relations";
 import {
   advanceTimers,
@@ -22,6 +21,7 @@ import {
   renderSignedInApp,
   returnToApp,
 } from "@/tests/support/renderApp";
+import { silenceReportedErrors } from "@/tests/support/reportedErrors";
 import { addTestProfile, fillDisk, openTestScope, readStoredData } from "@/tests/support/scope";
 
 const EXPORT = { followers: ["ada", "ben"], following: ["ben", "eli"] };
@@ -37,7 +37,7 @@ async function renderLists(listName = "fans", input: ExportInput = EXPORT) {
 
 async function visitFan() {
   await pressControl("Follow @ada");
-  await pressControl(/Open in Instagram/);
+  await pressControl("Open in Instagram");
 }
 
 async function navigateTo(path: string) {
@@ -181,7 +181,7 @@ describe("the action sheet", () => {
     expect(screen.getByText("Unfollowed")).toBeOnTheScreen();
 
     await pressControl("Follow @ben");
-    await pressControl(/I didn’t unfollow them/);
+    await pressControl("I didn’t unfollow them");
 
     expect(getRowHandles()).toEqual(["ada"]);
   });
@@ -257,13 +257,13 @@ describe("the question on return", () => {
 describe("review, insights and search", () => {
   async function renderReview() {
     const rendered = await renderLists("fans", { followers: ["ada", "ben"] });
-    await pressControl(/Review$/);
+    await pressControl("Review");
     return rendered;
   }
 
   test("one tap on return confirms and shows the next person", async () => {
     const { services } = await renderReview();
-    await pressControl(/Follow$/);
+    await pressControl("Follow");
 
     await answerYes(services);
 

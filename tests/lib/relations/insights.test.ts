@@ -1,10 +1,12 @@
 import { format } from "date-fns";
 
+import { createTimeSlicer } from "@/lib/async/timeSlicer";
 import {
   countFollowersByMonth,
   getFollowBackRate,
   getFollowerTrend,
 } from "@/lib/relations/insights";
+import { sortRelations } from "@/lib/relations/sortedRelations";
 import { createRelation, loadLists, openImportedProfile } from "@/tests/support/relations";
 
 const CAPTURE_TIME = new Date("2027-01-13T12:00:00Z");
@@ -19,14 +21,21 @@ test.each([
 });
 
 describe("countFollowersByMonth", () => {
-  function countByMonth(newestFirstDates: (string | null)[]) {
-    const followers = newestFirstDates.map((date, index) => createRelation(`user${index}`, date));
-    const months = countFollowersByMonth(followers, CAPTURE_TIME);
+  async function countByMonth(dates: (string | null)[]) {
+    const followers = dates.map((date, index) => createRelation(`user${index}`, date));
+    const months = countFollowersByMonth(
+      await sortRelations(followers, createTimeSlicer()),
+      CAPTURE_TIME,
+    );
     return Object.fromEntries(months.map(({ month, count }) => [format(month, "yyyy-MM"), count]));
   }
 
-  test("lists every month up to the export, empty ones included", () => {
-    const actual = countByMonth(["2026-12-20T12:00Z", "2026-12-02T12:00Z", "2026-07-09T12:00Z"]);
+  test("lists every month up to the export, empty ones included", async () => {
+    const actual = await countByMonth([
+      "2026-12-20T12:00Z",
+      "2026-12-02T12:00Z",
+      "2026-07-09T12:00Z",
+    ]);
 
     expect(actual).toEqual({
       "2026-07": 1,
@@ -39,18 +48,18 @@ describe("countFollowersByMonth", () => {
     });
   });
 
-  test("divides months in the phone's time zone", () => {
-    const actual = countByMonth(["2027-01-01T00:00:00-05:00", "2026-12-31T23:59:59-05:00"]);
+  test("divides months in the phone's time zone", async () => {
+    const actual = await countByMonth(["2027-01-01T00:00:00-05:00", "2026-12-31T23:59:59-05:00"]);
 
     expect(actual).toMatchObject({ "2026-12": 1, "2027-01": 1 });
   });
 
-  test("has no months when no follower has a date", () => {
-    expect(countByMonth([null])).toEqual({});
+  test("has no months when no follower has a date", async () => {
+    expect(await countByMonth([null])).toEqual({});
   });
 
-  test("starts no earlier than Instagram", () => {
-    expect(Object.keys(countByMonth(["1970-01-02T00:00Z"]))[0]).toBe("2010-10");
+  test("starts no earlier than Instagram", async () => {
+    expect(Object.keys(await countByMonth(["1970-01-02T00:00Z"]))[0]).toBe("2010-10");
   });
 });
 

@@ -1,12 +1,14 @@
 import * as fc from "fast-check";
 
-import { SORT_ORDERS } from "@/lib/relations/profileLists";
+import { getRelationship } from "@/lib/relations/profileLists";
 import type { Relation } from "@/lib/relations/relation";
+import { filterRowSet, orderRows, SORT_ORDERS } from "@/lib/relations/rowSet";
 import { LIST_NAMES } from "@/lib/relations/snapshotLists";
 import {
   confirmAction,
   createRelation,
   getHandles,
+  getRows,
   loadLists,
   openImportedProfile,
 } from "@/tests/support/relations";
@@ -97,7 +99,9 @@ test("each list has the rows and dates of the set formulas, in every order", () 
   assertForEachScenario((actual, expected) => {
     for (const listName of LIST_NAMES) {
       for (const order of SORT_ORDERS) {
-        expect(sortByName(actual.getRows(listName, order))).toEqual(sortByName(expected[listName]));
+        expect(sortByName(getRows(actual, listName, order))).toEqual(
+          sortByName(expected[listName]),
+        );
       }
     }
   }));
@@ -105,14 +109,14 @@ test("each list has the rows and dates of the set formulas, in every order", () 
 test("each count is the size of the formula's set", () =>
   assertForEachScenario((actual, expected) => {
     for (const listName of LIST_NAMES) {
-      expect(actual.counts[listName]).toBe(expected[listName].length);
+      expect(actual[listName].count).toBe(expected[listName].length);
     }
   }));
 
 test("the name order is alphabetical", () =>
   assertForEachScenario((actual, expected) => {
     for (const listName of LIST_NAMES) {
-      expect(actual.getRows(listName, "name")).toEqual(sortByName(expected[listName]));
+      expect(getRows(actual, listName, "name")).toEqual(sortByName(expected[listName]));
     }
   }));
 
@@ -122,7 +126,7 @@ test.each([
 ] as const)("the %s order sorts by date and puts rows without a date last", (order, direction) =>
   assertForEachScenario((actual) => {
     for (const listName of LIST_NAMES) {
-      const dates = actual.getRows(listName, order).map((row) => row.since);
+      const dates = getRows(actual, listName, order).map((row) => row.since);
       const knownDates = dates.filter((date) => date !== null);
       expect(dates).toEqual([
         ...knownDates.sort((left, right) => (left - right) * direction),
@@ -132,21 +136,20 @@ test.each([
   }),
 );
 
-test("a predicate selects the same rows as filtering the whole list", () =>
+test("a filtered list has the matching rows of the whole list, and their count", () =>
   assertForEachScenario((actual) => {
     const isIncluded = (row: Relation) => row.handle.includes("a");
     for (const listName of LIST_NAMES) {
-      for (const order of SORT_ORDERS) {
-        const expectedRows = actual.getRows(listName, order).filter(isIncluded);
-        expect(actual.getRows(listName, order, isIncluded)).toEqual(expectedRows);
-      }
+      const rows = orderRows(filterRowSet(actual[listName], isIncluded), "newest");
+      const expectedRows = getRows(actual, listName, "newest").filter(isIncluded);
+      expect([rows.length, ...rows]).toEqual([expectedRows.length, ...expectedRows]);
     }
   }));
 
 test("a person's relationship agrees with the lists", () =>
   assertForEachScenario((actual, expected) => {
     for (const { handle } of [...expected.followedBy, ...expected.follows]) {
-      expect(actual.getRelationship(handle)).toEqual({
+      expect(getRelationship(actual, handle)).toEqual({
         isFollower: getHandles(expected.followedBy).includes(handle),
         isFollowed: getHandles(expected.follows).includes(handle),
       });
@@ -160,5 +163,5 @@ test("a mutual row has the later of its two dates", async () => {
     following: [laterFollow],
   });
 
-  expect((await loadLists(scope, profileId)).getRows("mutual", "newest")).toEqual([laterFollow]);
+  expect(getRows(await loadLists(scope, profileId), "mutual", "newest")).toEqual([laterFollow]);
 });

@@ -15,7 +15,7 @@ async function selectRows(input: ExportInput, view: Partial<ListView>, keptHandl
   const fullView: ListView = { ...DEFAULT_LIST_OPTIONS, listName: "followedBy", ...view };
   const lists = await loadLists(scope, profileId);
   const visible = selectVisibleRows(lists, fullView, new Set(keptHandles), NOW);
-  return { ...visible, handles: getHandles(visible.rows) };
+  return { ...visible, rows: [...visible.rows], handles: getHandles(visible.rows) };
 }
 
 describe("Followed By", () => {

@@ -11,8 +11,8 @@ import {
   corruptSnapshot,
   getHandles,
   openImportedProfile,
-  silenceReportedErrors,
 } from "@/tests/support/relations";
+import { silenceReportedErrors } from "@/tests/support/reportedErrors";
 import { openTestScope, type TestScope } from "@/tests/support/scope";
 
 afterEach(() => jest.restoreAllMocks());

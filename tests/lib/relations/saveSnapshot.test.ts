@@ -11,12 +11,13 @@ import {
   corruptSnapshot,
   createExport,
   createNumberedRelations,
+  getRows,
   getSnapshot,
   loadHandles,
   loadLists,
   openImportedProfile,
-  silenceReportedErrors,
 } from "@/tests/support/relations";
+import { silenceReportedErrors } from "@/tests/support/reportedErrors";
 import { addTestProfile, fillDisk, openTestScope, restartScope } from "@/tests/support/scope";
 
 afterEach(() => jest.restoreAllMocks());
@@ -28,7 +29,7 @@ test("a list of several chunks is unchanged after a restart", async () => {
   const lists = await loadLists(await restartScope(scope), profileId);
 
   expect(getSnapshot(scope, profileId).followers.handles.chunkCount).toBeGreaterThan(1);
-  expect(lists.getRows("followedBy", "oldest")).toEqual(followers);
+  expect(getRows(lists, "followedBy", "oldest")).toEqual(followers);
 });
 
 test("an import updates the profile's counts and import time", async () => {

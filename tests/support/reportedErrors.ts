@@ -1,0 +1,4 @@
+/** Hides the console.warn calls of reportError, until the mocks are restored. */
+export function silenceReportedErrors() {
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+}
