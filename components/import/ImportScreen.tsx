@@ -50,7 +50,11 @@ export function ImportScreen({ profile: routeProfile }: { profile: Profile }): R
         />
       )}
       {state.step === "reading" && (
-        <ReadingStep profile={profile} percent={state.percent} onCancel={session.cancelReading} />
+        <ReadingStep
+          profile={profile}
+          percentStore={session.percentStore}
+          onCancel={session.cancelReading}
+        />
       )}
       {state.step === "preview" && (
         <PreviewStep profile={profile} preview={state.preview} onDiscard={session.clearSelection} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
+import { type StoreApi, useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
 import { ProgressBar } from "@/components/ui/ProgressBar";
@@ -13,15 +14,32 @@ import type { Profile } from "@/lib/profiles/records";
 
 import { ImportHeader } from "./ImportHeader";
 
+interface ProgressProps {
+  percentStore: StoreApi<number>;
+  label: string;
+}
+
+function Progress({ percentStore, label }: ProgressProps): ReactNode {
+  const { formatPercent } = useFormatter();
+  const fraction = useStore(percentStore) / 100;
+  return (
+    <View className="gap-2.5">
+      <ProgressBar fraction={fraction} label={label} />
+      <Text isNumeric variant="label" tone="secondary" className="text-center">
+        {formatPercent(fraction)}
+      </Text>
+    </View>
+  );
+}
+
 interface ReadingStepProps {
   profile: Profile;
-  percent: number;
+  percentStore: StoreApi<number>;
   onCancel(): void;
 }
 
-export function ReadingStep({ profile, percent, onCancel }: ReadingStepProps): ReactNode {
+export function ReadingStep({ profile, percentStore, onCancel }: ReadingStepProps): ReactNode {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
   const accentColor = useToneColor("accent");
   const title = t("importing.reading.title");
   useAnnouncement(title);
@@ -44,12 +62,7 @@ export function ReadingStep({ profile, percent, onCancel }: ReadingStepProps): R
             {t("importing.reading.message")}
           </Text>
         </View>
-        <View className="gap-2.5">
-          <ProgressBar fraction={percent / 100} label={title} />
-          <Text isNumeric variant="label" tone="secondary" className="text-center">
-            {formatPercent(percent / 100)}
-          </Text>
-        </View>
+        <Progress percentStore={percentStore} label={title} />
       </View>
     </ScrollScreen>
   );

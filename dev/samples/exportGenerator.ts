@@ -38,9 +38,9 @@ export function generateRelations(count: number, firstIndex = 0): Relation[] {
   }));
 }
 
-/** Half of the followed accounts are followers, as far as there are enough followers. */
+/** Half of the shorter list is also in the other list. */
 export function generateLists(followerCount: number, followingCount: number): ExportLists {
-  const mutualCount = Math.min(followerCount, Math.floor(followingCount / 2));
+  const mutualCount = Math.floor(Math.min(followerCount, followingCount) / 2);
   return {
     followers: generateRelations(followerCount),
     following: generateRelations(followingCount, followerCount - mutualCount),

@@ -16,13 +16,13 @@ export interface ChoosingState {
 }
 
 type ImportState =
-  | ChoosingState
-  | { step: "reading"; percent: number }
-  | { step: "preview"; preview: ImportPreview };
+  ChoosingState | { step: "reading" } | { step: "preview"; preview: ImportPreview };
 
 /** The steps of one visit to the Import screen. It stores nothing. */
 export interface ImportSession {
   store: StoreApi<ImportState>;
+  /** The progress of reading. A store of its own, so that it re-renders only the progress bar. */
+  percentStore: StoreApi<number>;
   /** Reads `files` together with the kept ones. */
   addFiles(profile: Profile, files: readonly PickedFile[]): Promise<void>;
   /** Reads the last selection again, for another profile or a changed handle. */
@@ -53,6 +53,7 @@ function applyFailure(state: ChoosingState, failure: ImportFailure): ChoosingSta
 
 export function createImportSession(scope: OwnerScope): ImportSession {
   const store = createStore<ImportState>(() => INITIAL_STATE);
+  const percentStore = createStore<number>(() => 0);
   let choosingState = INITIAL_STATE;
   let selectedFiles: readonly PickedFile[] = [];
   let abortController = new AbortController();
@@ -63,18 +64,15 @@ export function createImportSession(scope: OwnerScope): ImportSession {
   }
 
   function reportProgress(fraction: number): void {
-    const state = store.getState();
-    const percent = Math.floor(fraction * 100);
-    if (state.step === "reading" && percent > state.percent) {
-      store.setState({ step: "reading", percent }, true);
-    }
+    percentStore.setState(Math.floor(fraction * 100));
   }
 
   async function runImport(profile: Profile): Promise<void> {
     abortController.abort();
     abortController = new AbortController();
     const { signal } = abortController;
-    store.setState({ step: "reading", percent: 0 }, true);
+    percentStore.setState(0);
+    store.setState({ step: "reading" }, true);
     try {
       const options = { profileHandle: profile.handle, signal, onProgress: reportProgress };
       const result = await importRelations(selectedFiles, options);
@@ -100,6 +98,7 @@ export function createImportSession(scope: OwnerScope): ImportSession {
 
   return {
     store,
+    percentStore,
     addFiles(profile, files) {
       // A file that is picked again replaces the kept one.
       const keptFiles = (choosingState.incompleteSelection?.listFiles ?? []).filter(

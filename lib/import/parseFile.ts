@@ -29,8 +29,8 @@ async function* decodeText(
   const decoder = new TextDecoder();
   for (const [index, bytes] of byteChunks.entries()) {
     for (let offset = 0; offset < bytes.length; offset += TEXT_CHUNK_BYTES) {
-      onProgress((index + offset / bytes.length) / byteChunks.length);
       await slicer.yieldIfDue();
+      onProgress((index + offset / bytes.length) / byteChunks.length);
       yield decoder.decode(bytes.subarray(offset, offset + TEXT_CHUNK_BYTES), { stream: true });
     }
   }

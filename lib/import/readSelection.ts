@@ -131,6 +131,7 @@ async function readPickedFile(
   const fileName = pickedFile.name;
   const role = getFileRole(fileName);
   const bytes = await readAllBytes(pickedFile);
+  // Opening a ZIP cannot be interrupted, so a cancellation must be noticed before it.
   await context.slicer.yieldIfDue();
   if (role !== null) {
     const parsed = await parseFile(role, [bytes], context.slicer, onProgress);

@@ -69,8 +69,8 @@ export async function decompressEntry(
       notifyEvent = resolve;
       stream.resume();
     });
-    onProgress(byteCount, fraction);
     await slicer.yieldIfDue();
+    onProgress(byteCount, fraction);
   }
   if (streamError !== undefined) {
     throw new FormatError(`Cannot decompress entry "${entry.name}"`, { cause: streamError });
