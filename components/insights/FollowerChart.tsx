@@ -11,7 +11,6 @@ const MAX_BAR_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 3;
 /** A chart with fewer bars shows outlines for those still to come. */
 const MIN_COLUMN_COUNT = 5;
-const COLUMN_CLASSES = "min-w-11 grow gap-1.5 px-1.5";
 
 export interface ChartBar {
   /** The full name of the period, for the readout and for screen readers. */
@@ -28,6 +27,8 @@ export function FollowerChart({ bars }: { bars: readonly ChartBar[] }): ReactNod
   const [tappedIndex, setTappedIndex] = useState<number | null>(null);
   const selectedBar = bars[tappedIndex ?? bars.length - 1];
   const maxCount = Math.max(1, ...bars.map((bar) => bar.followerCount));
+  const outlineCount = Math.max(0, MIN_COLUMN_COUNT - bars.length);
+  const columnClasses = `min-w-11 gap-1.5 px-1.5 ${outlineCount > 0 ? "flex-1" : "grow"}`;
   const formatValue = (bar: ChartBar): string =>
     t("insights.followerCount", { count: bar.followerCount });
 
@@ -57,7 +58,7 @@ export function FollowerChart({ bars }: { bars: readonly ChartBar[] }): ReactNod
             aria-checked={bar === selectedBar}
             aria-label={t("insights.barLabel", { name: bar.name, value: formatValue(bar) })}
             feedback="selection"
-            className={COLUMN_CLASSES}
+            className={columnClasses}
             onPress={() => setTappedIndex(index)}
           >
             <View className="justify-end" style={{ height: MAX_BAR_HEIGHT }}>
@@ -77,8 +78,8 @@ export function FollowerChart({ bars }: { bars: readonly ChartBar[] }): ReactNod
             </Text>
           </Touchable>
         ))}
-        {Array.from({ length: Math.max(0, MIN_COLUMN_COUNT - bars.length) }, (_, index) => (
-          <View key={index} className={COLUMN_CLASSES}>
+        {Array.from({ length: outlineCount }, (_, index) => (
+          <View key={index} className={columnClasses}>
             <View
               className="rounded-md border border-dashed border-white/[0.14]"
               style={{ height: MAX_BAR_HEIGHT }}

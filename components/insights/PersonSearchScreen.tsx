@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,7 +13,7 @@ import { SearchField } from "@/components/ui/SearchField";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { normalizeHandle } from "@/lib/profiles/handle";
-import { MAX_PERSON_COUNT } from "@/lib/relations/personSearch";
+import { MAX_PERSON_COUNT, type PersonMatch } from "@/lib/relations/personSearch";
 import { usePersonSearch } from "@/lib/relations/usePersonSearch";
 import { useOwnerData } from "@/lib/storage/ownerScope";
 import { GUTTER } from "@/lib/theme/metrics";
@@ -52,6 +52,7 @@ function NoPeopleState({ query, isComplete }: { query: string; isComplete: boole
 export function PersonSearchScreen(): ReactNode {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  const list = useRef<FlashListRef<PersonMatch>>(null);
   const [input, setInput] = useState("");
   const [selection, setSelection] = useState<SelectedConnection | null>(null);
   const query = normalizeHandle(input);
@@ -69,13 +70,17 @@ export function PersonSearchScreen(): ReactNode {
           autoFocus
           label={t("insights.search.label")}
           value={input}
-          onChangeText={setInput}
+          onChangeText={(text) => {
+            setInput(text);
+            list.current?.scrollToOffset({ offset: 0, animated: false });
+          }}
         />
         {hasUnreadableProfile && (
           <Banner tone="warning" message={t("insights.search.someUnreadable")} />
         )}
       </View>
       <FlashList
+        ref={list}
         data={people}
         keyExtractor={(person) => person.handle}
         renderItem={({ item }) =>
