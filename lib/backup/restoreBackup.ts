@@ -50,7 +50,9 @@ async function copyBackupContent(
     copiedImageNames.set(name, await transaction.writeImage(await readFile(getImagePath(name))));
     progress.completeStep();
   }
-  return replaceReferences(data, copiedBlobs, copiedImageNames);
+  // The backup can come from another phone, whose camera roll this one does not share.
+  const posts = data.posts.map((post) => ({ ...post, isInCameraRoll: false }));
+  return replaceReferences({ ...data, posts }, copiedBlobs, copiedImageNames);
 }
 
 /** Replaces all of the signed-in owner's data, or on failure none of it. */

@@ -6,7 +6,7 @@ import { saveSession } from "@/lib/auth/sessionStore";
 import { createBackup } from "@/lib/backup/createBackup";
 import { openBackup } from "@/lib/backup/openBackup";
 import { restoreBackup, restoreOverUnreadableData } from "@/lib/backup/restoreBackup";
-import { addPosts, deletePost } from "@/lib/queue/postCommands";
+import { addPosts, deletePost, setSharingState } from "@/lib/queue/postCommands";
 import { MAX_SCHEDULED_POST_COUNT } from "@/lib/queue/postRules";
 import { StorageWriteError } from "@/lib/storage/errors";
 import { getChunkKey, getManifestKey } from "@/lib/storage/keys";
@@ -55,6 +55,16 @@ test("every table, blob and image is restored for another owner on another phone
   const target = await restoreOnNewPhone(source);
 
   expect(await readOwnerContent(target)).toEqual(await readOwnerContent(source));
+});
+
+test("a restored post is no longer marked as saved to the camera roll", async () => {
+  const source = await openTestScope();
+  const post = await addTestPost(source, await addTestProfile(source));
+  await setSharingState(source, post.id, { isInCameraRoll: true });
+
+  const target = await restoreOnNewPhone(source);
+
+  expect(target.store.getState().posts[0].isInCameraRoll).toBe(false);
 });
 
 test("a backup without profiles restores", async () => {
