@@ -36,7 +36,7 @@ function WeekdayToggle({ day, isSelected, onPress }: WeekdayToggleProps): ReactN
       aria-checked={isSelected}
       aria-label={formatPattern(day, "cccc")}
       feedback="selection"
-      className="min-h-11 flex-1 justify-center px-0.5"
+      className="min-h-11 min-w-11 max-w-14 flex-1 justify-center px-0.5"
       onPress={onPress}
     >
       <View
@@ -95,7 +95,7 @@ export function PostingTimeCard({ profileId, time }: PostingTimeCardProps): Reac
           onPress={() => removePostingTime(scope, profileId, time.id).catch(showError)}
         />
       </View>
-      <View className="flex-row">
+      <View className="flex-row flex-wrap">
         {eachDayOfInterval(week).map((day) => (
           <WeekdayToggle
             key={day.getDay()}

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { SheetIcon } from "@/components/ui/SheetIcon";
 import type { Profile } from "@/lib/profiles/records";
 import type { ShareOutcome } from "@/lib/queue/sharePost";
 import { getProfileUrl } from "@/lib/relations/profileLinks";
 import { useServices } from "@/lib/services/ServicesContext";
 
 import { ShareOutcomeList } from "./ShareOutcomeList";
-import { SheetIcon } from "./SheetIcon";
 
 interface MissingAppSheetProps {
   profile: Profile;

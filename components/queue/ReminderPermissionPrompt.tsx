@@ -2,9 +2,9 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { SheetIcon } from "@/components/ui/SheetIcon";
 import { useOwnerScope } from "@/lib/storage/ownerScope";
 
-import { SheetIcon } from "./SheetIcon";
 import { useReminderPermissions } from "./useReminderPermissions";
 
 /**

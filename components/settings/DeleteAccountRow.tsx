@@ -9,13 +9,12 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
+import { SheetIcon } from "@/components/ui/SheetIcon";
 import { createAuthApi, hasFailure } from "@/lib/api/authApi";
 import type { Session } from "@/lib/api/types";
 import { deleteServerAccount } from "@/lib/auth/deleteServerAccount";
 import { useSessionStore } from "@/lib/auth/SessionContext";
 import { useOwnerScope } from "@/lib/storage/ownerScope";
-
-import { SheetIcon } from "./SheetIcon";
 
 function DeletionError({ error, onRetry }: { error: Error; onRetry(): void }): ReactNode {
   const { t } = useTranslation();

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Row } from "@/components/ui/Row";
+import { SheetIcon } from "@/components/ui/SheetIcon";
 import { useSessionStore } from "@/lib/auth/SessionContext";
-
-import { SheetIcon } from "./SheetIcon";
 
 export function DeleteDataRow({ ownerId }: { ownerId: string }): ReactNode {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
+import { SheetIcon } from "@/components/ui/SheetIcon";
 import { useShowToast } from "@/components/ui/Toast";
 import { useAction } from "@/components/ui/useAction";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
@@ -13,7 +14,6 @@ import { useServices } from "@/lib/services/ServicesContext";
 import type { OwnerData } from "@/lib/storage/ownerData";
 
 import { RestorePreviewSheet } from "./RestorePreviewSheet";
-import { SheetIcon } from "./SheetIcon";
 import { useProgressSheet } from "./useProgressSheet";
 
 interface RestoreBackupRowProps {

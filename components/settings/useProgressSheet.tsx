@@ -5,11 +5,10 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Sheet } from "@/components/ui/Sheet";
+import { SheetIcon } from "@/components/ui/SheetIcon";
 import { Text } from "@/components/ui/Text";
 import type { ProgressOptions } from "@/lib/backup/progress";
 import { useFormatter } from "@/lib/i18n/FormatterContext";
-
-import { SheetIcon } from "./SheetIcon";
 
 interface Task {
   title: string;

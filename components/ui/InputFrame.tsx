@@ -1,14 +1,11 @@
-import { type ComponentRef, type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { COLORS } from "@/lib/theme/colors";
 
 import { useAccent } from "./AccentScope";
 
-export type TextInputRef = ComponentRef<typeof TextInput>;
-
 export interface InputFrameProps extends Omit<TextInputProps, "className" | "style"> {
-  ref?: Ref<TextInputRef>;
   leading?: ReactNode;
   trailing?: ReactNode;
   isInvalid?: boolean;

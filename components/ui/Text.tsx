@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import { type Tone, useToneColor } from "./tones";
 
-export const TYPE_SCALE = StyleSheet.create({
+const TYPE_SCALE = StyleSheet.create({
   display: { fontSize: 44, lineHeight: 50, fontWeight: "900", letterSpacing: -1.4 },
   total: { fontSize: 42, lineHeight: 48, fontWeight: "800", letterSpacing: -1 },
   title: { fontSize: 28, lineHeight: 34, fontWeight: "800", letterSpacing: -0.6 },
@@ -24,7 +24,7 @@ export const TYPE_SCALE = StyleSheet.create({
   },
 });
 
-export type TextVariant = keyof typeof TYPE_SCALE;
+type TextVariant = keyof typeof TYPE_SCALE;
 
 /** Headlines are large already; scaling them fully would push the content off the screen. */
 const HEADLINE_VARIANTS: TextVariant[] = ["display", "total", "title"];

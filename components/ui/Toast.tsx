@@ -54,7 +54,7 @@ function Toast({ toast, onDismiss }: { toast: ToastContent; onDismiss(): void })
             name={isError ? "alert-circle" : "checkmark-circle"}
             tone={isError ? "danger" : "success"}
           />
-          <Text variant="detail" className="flex-1 py-3">
+          <Text variant="detail" className="min-w-0 flex-1 py-3">
             {message}
           </Text>
           {action && (

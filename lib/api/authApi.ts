@@ -5,7 +5,7 @@ import type { Services } from "@/lib/services/services";
 import type { paths } from "./schema.gen";
 import type { Session } from "./types";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiFailure =
   "offline" | "unreachable" | "timeout" | "refused" | "rate_limited" | "server_error";

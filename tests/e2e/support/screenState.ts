@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
 import { type App, expect, test } from "./fixtures";
+import { listLayoutDefects } from "./layoutDefects";
 
 async function listSeriousViolations(app: App) {
   const { violations } = await new AxeBuilder({ page: app.page }).analyze();
@@ -11,7 +12,7 @@ async function listSeriousViolations(app: App) {
 
 /**
  * Declares one screen state. `arrange` reaches it and waits until it is visible; the test then
- * writes its screenshot and checks its accessibility.
+ * writes its screenshot and checks its layout and accessibility.
  */
 export function defineScreenState(name: string, arrange: (app: App) => Promise<void>) {
   test(name, async ({ app, page }, testInfo) => {
@@ -28,6 +29,7 @@ export function defineScreenState(name: string, arrange: (app: App) => Promise<v
       animations: "disabled",
     });
 
+    expect.soft(await page.evaluate(listLayoutDefects)).toEqual([]);
     expect(await listSeriousViolations(app)).toEqual([]);
   });
 }

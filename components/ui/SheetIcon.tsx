@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon, type IconName } from "./Icon";
 
 interface SheetIconProps {
   name: IconName;
   tone?: "accent" | "danger";
 }
 
+/** The illustration of a sheet that has no photo or avatar to show. */
 export function SheetIcon({ name, tone = "accent" }: SheetIconProps): ReactNode {
   return (
     <View
