@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -42,7 +43,8 @@ export function EditAccountScreen({ profile }: { profile: Profile }): ReactNode 
               onClose={() => setIsRemoving(false)}
               onRemoved={() => {
                 allowLeaving();
-                goBack();
+                // The screen beneath can be the import of the removed profile.
+                router.dismissTo("/");
               }}
             />
           )}

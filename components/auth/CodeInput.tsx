@@ -10,6 +10,7 @@ import Animated, {
 
 import { Text } from "@/components/ui/Text";
 import { CODE_LENGTH, extractCodeDigits } from "@/lib/auth/credentials";
+import { COLORS, withOpacity } from "@/lib/theme/colors";
 
 const SHAKE_OFFSETS = [-10, 10, -6, 6, 0];
 
@@ -61,8 +62,9 @@ export function CodeInput({ code, isRejected, onChangeCode }: CodeInputProps): R
         autoComplete="one-time-code"
         keyboardAppearance="dark"
         selectionColor="transparent"
-        className="text-transparent outline-none"
-        style={StyleSheet.absoluteFill}
+        className="outline-none"
+        // Android treats transparent black as no color, and would draw the digits in black.
+        style={[StyleSheet.absoluteFill, { color: withOpacity(COLORS.white, 0) }]}
         onChangeText={(input) => onChangeCode(extractCodeDigits(input))}
       />
     </Animated.View>

@@ -29,7 +29,7 @@ export function CaptionNotice({ caption }: { caption: string }): ReactNode {
     return null;
   }
   return (
-    <Text aria-live="polite" variant="detail" tone="warning">
+    <Text accessibilityLiveRegion="polite" variant="detail" tone="warning">
       {t("editor.caption.hashtagWarning", { hashtagCount, limit: RECOMMENDED_HASHTAG_COUNT })}
     </Text>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
-import { returnToQueue } from "@/components/queue/navigation";
+import { useLeavePost } from "@/components/queue/useLeavePost";
 import { AccentScope } from "@/components/ui/AccentScope";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -37,6 +37,7 @@ export function PostEditor({ title, ...options }: PostFormOptions & { title: str
   const { haptics } = useServices();
   const { formatWeekdayDate, formatTime } = useFormatter();
   const showToast = useShowToast();
+  const leavePost = useLeavePost();
   const now = useCurrentTime();
   const form = usePostForm(options, now);
   const { fields, changeFields, errors, scheduledAt } = form;
@@ -149,7 +150,7 @@ export function PostEditor({ title, ...options }: PostFormOptions & { title: str
             post={post}
             hasChanges={form.hasChanges}
             onCopy={() => copyPost(post.id)}
-            onDeleted={() => leaveEditor(returnToQueue)}
+            onDeleted={() => leaveEditor(leavePost)}
           />
         )}
         {/* A save cannot be cancelled, so leaving waits until it has ended. */}

@@ -42,7 +42,7 @@ export function ReviewCard({
           </View>
         </View>
       )}
-      <View aria-live="polite" className="w-full items-center gap-2">
+      <View className="w-full items-center gap-2">
         <Text role="heading" variant="section" className="w-full text-center">
           @{handle}
         </Text>

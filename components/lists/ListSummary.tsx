@@ -40,7 +40,12 @@ export function ListSummary(props: ListControlProps): ReactNode {
   }
   return (
     <View className="min-h-12 flex-row items-center gap-3">
-      <Text aria-live="polite" variant="detail" tone="tertiary" className="flex-1 py-2.5">
+      <Text
+        accessibilityLiveRegion="polite"
+        variant="detail"
+        tone="tertiary"
+        className="flex-1 py-2.5"
+      >
         {getSummary(props, t)}
       </Text>
       {canReview && (

@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -22,7 +21,6 @@ export function ListToolbar({
   const { t } = useTranslation();
   const { dateLocale } = useFormatter();
   const services = useServices();
-  const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const csvExport = useAction(() =>
     shareCsv(services, {
@@ -55,7 +53,7 @@ export function ListToolbar({
         isDisabled={visible.rows.length === 0 || csvExport.isPending}
         onPress={csvExport.run}
       />
-      {isSheetOpen && isFocused && (
+      {isSheetOpen && (
         <ListOptionsSheet
           view={view}
           onChangeOptions={onChangeOptions}

@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -37,7 +36,6 @@ export function ProfileActionSheet({
 }: ProfileActionSheetProps): ReactNode {
   const { t } = useTranslation();
   const scope = useOwnerScope();
-  const isFocused = useIsFocused();
   const profileId = profile.id;
   const kind = getActionKind(relationship);
   const listName = getReviewListName(relationship);
@@ -53,10 +51,6 @@ export function ProfileActionSheet({
   }, setErrorMessage);
   const question = { profileId, targetHandle: handle, kind, reviewListName: null };
 
-  // On iOS the sheet covers the whole window, and would hide a screen that a reminder opens.
-  if (!isFocused) {
-    return null;
-  }
   return (
     <AccentScope accent={profile.accent} className="absolute">
       <Sheet

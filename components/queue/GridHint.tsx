@@ -19,7 +19,7 @@ export function GridHint({ canSwap, isChoosingTarget, onCancel }: GridHintProps)
   useAnnouncement(prompt);
 
   return (
-    <View aria-live="polite" className="min-h-[52px] justify-center px-gutter py-2">
+    <View className="min-h-[52px] justify-center px-gutter py-2">
       <Text aria-hidden={isChoosingTarget} variant="detail" tone="tertiary">
         {t(canSwap ? "queue.grid.hint" : "queue.grid.previewHint")}
       </Text>

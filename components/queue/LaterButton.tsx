@@ -6,7 +6,8 @@ import { useAction } from "@/components/ui/useAction";
 import { canSnoozePost } from "@/lib/queue/postRules";
 import type { QueuedPost } from "@/lib/queue/records";
 
-import { openEditor, returnToQueue } from "./navigation";
+import { openEditor } from "./navigation";
+import { useLeavePost } from "./useLeavePost";
 import { useSnoozePost } from "./useSnoozePost";
 
 interface LaterButtonProps {
@@ -21,9 +22,10 @@ interface LaterButtonProps {
 export function LaterButton({ post, onError, onReschedule }: LaterButtonProps): ReactNode {
   const { t } = useTranslation();
   const snoozePost = useSnoozePost();
+  const leavePost = useLeavePost();
   const snooze = useAction(async () => {
     await snoozePost(post.id, new Date(post.scheduledAt));
-    returnToQueue();
+    leavePost();
   }, onError);
 
   if (canSnoozePost(post)) {

@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -30,7 +29,6 @@ export function PostNowScreen({
   profile: Profile;
 }): ReactNode {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const status = getPostStatus(post, useQueueTime());
   const { step, share, askQuestion, dismissQuestion } = usePostSharing(post);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
@@ -87,8 +85,7 @@ export function PostNowScreen({
     </>
   );
 
-  // A sheet covers the whole window, so it must not outlast this screen's focus.
-  const sheets = isFocused && (
+  const sheets = (
     <>
       {areOptionsOpen && (
         <PostOptionsSheet post={post} profile={profile} onClose={() => setAreOptionsOpen(false)} />

@@ -8,7 +8,3 @@ export function openPost(postId: string): void {
 export function openEditor(params: { postId?: string; copyOf?: string; date?: string } = {}): void {
   router.navigate({ pathname: "/editor", params });
 }
-
-export function returnToQueue(): void {
-  router.dismissTo("/queue");
-}

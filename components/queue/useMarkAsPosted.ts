@@ -7,7 +7,7 @@ import { markPostAsPosted } from "@/lib/queue/postCommands";
 import type { QueuedPost } from "@/lib/queue/records";
 import { useOwnerScope } from "@/lib/storage/ownerScope";
 
-import { returnToQueue } from "./navigation";
+import { useLeavePost } from "./useLeavePost";
 
 export function useMarkAsPosted(
   post: QueuedPost,
@@ -17,11 +17,12 @@ export function useMarkAsPosted(
   const { t } = useTranslation();
   const scope = useOwnerScope();
   const showToast = useShowToast();
+  const leavePost = useLeavePost();
 
   return useAction(async () => {
     await markPostAsPosted(scope, post.id);
     scope.services.haptics.playFeedback("success");
     showToast({ message: t("queue.post.markedPosted", { handle: profile.handle }) });
-    returnToQueue();
+    leavePost();
   }, onError);
 }

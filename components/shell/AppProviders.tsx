@@ -4,9 +4,11 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AccentScope } from "@/components/ui/AccentScope";
 import { ToastProvider } from "@/components/ui/Toast";
+import { WindowInsetsContext } from "@/components/ui/WindowInsetsContext";
 import { SessionContext } from "@/lib/auth/SessionContext";
 import { createSessionStore } from "@/lib/auth/sessionStore";
 import { useServices } from "@/lib/services/ServicesContext";
@@ -27,6 +29,7 @@ function createQueryClient(): QueryClient {
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
+  const windowInsets = useSafeAreaInsets();
   const [queryClient] = useState(createQueryClient);
   const [sessionStore] = useState(() => createSessionStore(services));
 
@@ -39,7 +42,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
             <SessionContext value={sessionStore}>
               <LanguageProvider>
                 <AccentScope accent={DEFAULT_ACCENT}>
-                  <ToastProvider>{children}</ToastProvider>
+                  <ToastProvider>
+                    <WindowInsetsContext value={windowInsets}>{children}</WindowInsetsContext>
+                  </ToastProvider>
                 </AccentScope>
               </LanguageProvider>
             </SessionContext>

@@ -31,7 +31,8 @@ interface TabBarProps {
 function SystemTabs({ badges }: TabBarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <NativeTabs tintColor={useAccent()[400]}>
+    // Before iOS 26, the bar stays transparent unless the system finds the screen's scroll view.
+    <NativeTabs disableTransparentOnScrollEdge tintColor={useAccent()[400]}>
       {TABS.map(({ route, label, symbol }) => (
         // Screens apply the insets themselves, through useBottomInset.
         <NativeTabs.Trigger key={route} name={route} disableAutomaticContentInsets>

@@ -34,7 +34,6 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
   return (
     <View
       role={isError ? "alert" : undefined}
-      aria-live="polite"
       className={`flex-row gap-3 rounded-field border px-3.5 py-3 ${appearance.className}`}
     >
       <Icon name={icon ?? appearance.icon} size={18} tone={tone} />

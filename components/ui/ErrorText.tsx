@@ -7,7 +7,7 @@ import { useAnnouncement } from "./useAnnouncement";
 export function ErrorText({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
-    <Text role="alert" aria-live="polite" variant="detail" tone="danger">
+    <Text role="alert" variant="detail" tone="danger">
       {message}
     </Text>
   );

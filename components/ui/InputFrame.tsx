@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { Platform, TextInput, type TextInputProps, View } from "react-native";
 
-import { COLORS } from "@/lib/theme/colors";
+import { COLORS, withOpacity } from "@/lib/theme/colors";
 
 import { useAccent } from "./AccentScope";
 
@@ -34,7 +34,9 @@ export function InputFrame({
         maxFontSizeMultiplier={2}
         placeholderTextColor={COLORS.tertiary}
         cursorColor={accent[400]}
-        selectionColor={accent[500]}
+        // iOS derives the highlight from this color; Android uses it as it is.
+        selectionColor={withOpacity(accent[500], Platform.OS === "ios" ? 1 : 0.4)}
+        selectionHandleColor={accent[400]}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         className={`min-w-0 flex-1 py-3 pl-0 pr-4 text-[16px] text-primary outline-none ${inputProps.multiline ? "max-h-48 min-h-28" : "min-h-12"}`}
         onFocus={(event) => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Modal, Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -13,11 +14,17 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Covers the whole window, including tab bars and modal routes, for as long as it is mounted. */
+/** Covers the whole window, including tab bars and modal routes, while its screen is focused. */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
+  const accent = useAccentName();
+  // Otherwise it would cover the screen that a reminder opens.
+  if (!useIsFocused()) {
+    return null;
+  }
+
   const content = (
     <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onRequestClose}>
-      <AccentScope accent={useAccentName()}>{children}</AccentScope>
+      <AccentScope accent={accent}>{children}</AccentScope>
     </GestureHandlerRootView>
   );
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, use, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
@@ -9,13 +9,13 @@ import Animated, {
   withSpring,
   withTiming,
 } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { GUTTER, SPRING, TRANSITION_DURATION_MS } from "@/lib/theme/metrics";
 
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
+import { WindowInsetsContext } from "./WindowInsetsContext";
 
 const ENTRY_DISTANCE = 320;
 const DISMISS_DISTANCE = 80;
@@ -32,7 +32,7 @@ export interface SheetProps {
 /** A bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, message, illustration, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const insets = use(WindowInsetsContext);
   const translationY = useSharedValue(ENTRY_DISTANCE);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translationY.get() }] }));
   const backdropStyle = useAnimatedStyle(() => ({

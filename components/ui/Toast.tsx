@@ -47,7 +47,6 @@ function Toast({ toast, onDismiss }: { toast: ToastContent; onDismiss(): void })
       <Animated.View entering={FadeInDown.duration(TRANSITION_DURATION_MS)}>
         <View
           role={isError ? "alert" : "status"}
-          aria-live="polite"
           className="min-h-[52px] flex-row items-center gap-2.5 rounded-card border border-white/[0.14] bg-pressed px-4"
         >
           <Icon

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, Platform } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
-/** Has VoiceOver speak `message`. iOS has no live regions; elsewhere `aria-live` does this. */
+/** Has the screen reader speak `message`. iOS has no live regions, and Android can flatten them. */
 export function useAnnouncement(message: string | null): void {
   useEffect(() => {
-    if (Platform.OS === "ios" && message !== null) {
+    if (message !== null) {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);

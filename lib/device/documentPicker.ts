@@ -1,10 +1,24 @@
+import { randomUUID } from "expo-crypto";
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
-import { File, FileMode } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 
 import type { DocumentPicker, PickedFile } from "@/lib/services/documentPicker";
 
+export const PICKED_FILE_DIRECTORY_NAME = "DocumentPicker";
+
+/** iOS always hands over a copy and never deletes it, so the copy moves to where the app can. */
+function moveToCache(file: File): void {
+  const directory = new Directory(Paths.cache, PICKED_FILE_DIRECTORY_NAME, randomUUID());
+  directory.create({ intermediates: true });
+  file.moveSync(directory);
+}
+
 function createPickedFile(asset: DocumentPickerAsset): PickedFile {
   const file = new File(asset.uri);
+  if (Platform.OS === "ios") {
+    moveToCache(file);
+  }
   return {
     name: asset.name,
     size: asset.size ?? file.size,

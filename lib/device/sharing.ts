@@ -3,6 +3,8 @@ import { shareAsync } from "expo-sharing";
 
 import type { SharedMimeType, Sharing } from "@/lib/services/sharing";
 
+import { PICKED_FILE_DIRECTORY_NAME } from "./documentPicker";
+
 const UNIFORM_TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
   "image/jpeg": "public.jpeg",
   "application/zip": "public.zip-archive",
@@ -12,7 +14,12 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
 const EXPORT_DIRECTORY_NAME = "Exports";
 
 /** The rest of the cache holds files that libraries have in use, such as the icon font. */
-const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, "ImageManipulator", "ImagePicker"];
+const TEMPORARY_DIRECTORY_NAMES = [
+  EXPORT_DIRECTORY_NAME,
+  PICKED_FILE_DIRECTORY_NAME,
+  "ImageManipulator",
+  "ImagePicker",
+];
 
 export const sharing: Sharing = {
   async createTemporaryFile(fileName) {

@@ -10,6 +10,6 @@ export interface Sharing {
   createTemporaryFile(fileName: string): Promise<TemporaryFile>;
   /** Opens the share sheet. The platforms do not report whether the owner completed the share. */
   shareFile(uri: string, mimeType: SharedMimeType): Promise<void>;
-  /** Removes exports, and the copies that the photo picker and crops leave in the cache. */
+  /** Removes exports, and the copies that pickers and crops leave in the cache. */
   removeTemporaryFiles(): Promise<void>;
 }

@@ -1,7 +1,12 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { addTestPost } from "@/tests/support/posts";
-import { enterText, pressControl, renderSignedInApp } from "@/tests/support/renderApp";
+import {
+  advanceTimers,
+  enterText,
+  pressControl,
+  renderSignedInApp,
+} from "@/tests/support/renderApp";
 import { addTestProfile, fillDisk, openTestScope, readStoredData } from "@/tests/support/scope";
 
 async function createScopeWithProfiles(...handles) {
@@ -13,7 +18,10 @@ async function createScopeWithProfiles(...handles) {
   return { scope, profileIds };
 }
 
-const getAccountRow = (handle) => screen.getByRole("radio", { name: new RegExp(`@${handle}`) });
+/** iOS mounts all tabs, so the later matches are the profile switchers of the other tabs. */
+function getAccountRow(handle) {
+  return screen.getAllByRole("radio", { name: new RegExp(`@${handle}`) })[0];
+}
 
 function requestRemoval(handle) {
   return fireEvent(getAccountRow(handle), "accessibilityAction", {
@@ -43,7 +51,8 @@ test("one tap makes a profile active", async () => {
   const { scope } = await createScopeWithProfiles("studio", "shop");
   await renderSignedInApp(scope);
 
-  await pressControl(/@studio/, "radio");
+  await fireEvent.press(getAccountRow("studio"));
+  await advanceTimers();
 
   expect(getAccountRow("studio")).toBeChecked();
   expect(getAccountRow("shop")).not.toBeChecked();

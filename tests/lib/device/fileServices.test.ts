@@ -1,12 +1,14 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { documentPicker } from "@/lib/device/documentPicker";
 import { imageFiles } from "@/lib/device/imageFiles";
 import { sharing } from "@/lib/device/sharing";
 
 // jest-expo backs expo-file-system with the in-memory file system that the package ships.
+jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
@@ -37,6 +39,19 @@ describe("documentPicker", () => {
     const file = await pickFile(1, 2, 3, 4);
 
     expect([...(await file.readBytes(1, 2))]).toEqual([2, 3]);
+  });
+
+  test("the copy that iOS hands over is removed with the temporary files", async () => {
+    const file = await pickFile(1);
+
+    await sharing.removeTemporaryFiles();
+
+    const isReadable = await file.readBytes(0, 1).then(
+      () => true,
+      () => false,
+    );
+    // On Android, the file is the owner's original.
+    expect(isReadable).toBe(Platform.OS === "android");
   });
 
   test("returns no files when cancelled", async () => {
