@@ -107,7 +107,7 @@ describe("a new post", () => {
     expect(await readPosts(scope)).toHaveLength(1);
   });
 
-  test("names the limit at once when 60 posts are scheduled", async () => {
+  test("names the limit before saving when 60 posts are scheduled", async () => {
     const { scope, profileId } = await openEditorScope();
     await addPosts(
       scope,
@@ -166,7 +166,7 @@ describe("the time", () => {
 });
 
 describe("the caption", () => {
-  test("is kept whole when it is too long, and blocks the save", async () => {
+  test("is not truncated when it is too long, and blocks the save", async () => {
     const { scope } = await openNewPost();
     const caption = `${"a".repeat(2199)}🌅`;
     await choosePhoto(scope);
@@ -177,6 +177,14 @@ describe("the caption", () => {
     expect(screen.getByText("2,201 / 2,200")).toBeOnTheScreen();
     expect(screen.getByLabelText("Caption")).toHaveDisplayValue(caption);
     expect(await readPosts(scope)).toEqual([]);
+  });
+
+  test("has no warning at exactly 5 hashtags", async () => {
+    await openNewPost();
+
+    await enterText("Caption", "#a #b #c #d #e");
+
+    expect(screen.queryByText(/That’s \d+ hashtags/)).toBeNull();
   });
 
   test("is saved despite the warning about more than 5 hashtags", async () => {
@@ -214,7 +222,7 @@ describe("the caption", () => {
   });
 });
 
-describe("a fault", () => {
+describe("error handling", () => {
   test.each([
     ["Camera", "camera", "Camera access is off"],
     ["Library", "library", "Photo access is off"],
@@ -286,8 +294,8 @@ describe("a fault", () => {
   });
 });
 
-describe("leaving", () => {
-  test("asks first when there are changes", async () => {
+describe("leaving the editor", () => {
+  test("requires confirmation when there are changes", async () => {
     await openNewPost();
     await enterText("Caption", "First light");
 
@@ -297,7 +305,7 @@ describe("leaving", () => {
     expect(screen.getByLabelText("Caption")).toHaveDisplayValue("First light");
   });
 
-  test("by Discard keeps nothing", async () => {
+  test("by Discard stores no post and no draft", async () => {
     const { scope } = await openNewPost();
     await enterText("Caption", "First light");
 
@@ -307,7 +315,7 @@ describe("leaving", () => {
     expect(await readStoredData(scope)).toMatchObject({ posts: [], captionDrafts: [] });
   });
 
-  test("does not ask after an unchanged crop was confirmed", async () => {
+  test("requires no confirmation after an unchanged crop was confirmed", async () => {
     const { app } = await openSavedPost();
     await pressControl("Crop");
     await pressControl("Done");
@@ -332,7 +340,7 @@ describe("a saved post", () => {
     expect(await readPosts(scope)).toMatchObject([expected]);
   });
 
-  test("is cropped anew from its source image", async () => {
+  test("is cropped again from its source image", async () => {
     const { scope } = await openSavedPost();
 
     await pressControl("Crop");

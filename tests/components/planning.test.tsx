@@ -123,7 +123,7 @@ describe("adding several photos", () => {
     expect(posts.map(({ photo }) => photo.aspect)).toEqual(["3:4", "1.91:1"]);
   });
 
-  test("Undo brings back a removed photo with its caption", async () => {
+  test("Undo restores a removed photo with its caption", async () => {
     await openBulkAdd("a", "b");
     await enterText("Caption of photo 1", "First");
 
@@ -140,7 +140,7 @@ describe("adding several photos", () => {
     expect(screen.getByLabelText("Add more photos")).toBeDisabled();
   });
 
-  test("an unreadable photo is left out and counted", async () => {
+  test("an unreadable photo is skipped and counted", async () => {
     const { scope } = await openEditorScope();
 
     await choosePhotos(scope, ["data:image/jpeg;base64,AAAA", createFakePhotoUri()]);
@@ -183,7 +183,7 @@ describe("adding several photos", () => {
     expect(screen.getByLabelText("Caption of photo 1")).toHaveDisplayValue("First");
   });
 
-  test("leaving asks first", async () => {
+  test("leaving with picked photos requires confirmation", async () => {
     await openBulkAdd("a");
 
     await pressControl("Cancel");
@@ -200,7 +200,7 @@ describe("posting times", () => {
     return scope;
   }
 
-  test("a changed time and weekday are saved at once", async () => {
+  test("a changed time and weekday are saved immediately", async () => {
     const scope = await openPostingTime();
 
     await pickValue("Time", "2027-01-13T17:45");
@@ -260,7 +260,7 @@ describe("hashtag sets", () => {
     expect(screen.getByText(/^#b&w won’t work/)).toBeOnTheScreen();
   });
 
-  test("closing the form with changes asks first", async () => {
+  test("closing the form with changes requires confirmation", async () => {
     await openSets();
     await pressControl(/#analog/);
     await enterText("Name", "Analog");

@@ -16,7 +16,7 @@ export function openList(name: string) {
   return pressControl(new RegExp(`^${name}( ?[\\d,]+)?$`), "tab");
 }
 
-/** Comes back from Instagram and confirms the action. */
+/** Emits a foreground event and confirms the action. */
 export async function answerYes(services: FakeServices) {
   await returnToApp(services);
   await pressControl("Yes");

@@ -11,7 +11,7 @@ import { getChunkKey } from "@/lib/storage/keys";
 
 import { addTestProfile, openTestScope, type TestScope } from "./scope";
 
-/** A handle alone stands for a follow on March 5, 2026. */
+/** A string is the handle of a relation dated March 5, 2026. */
 type RelationInput = string | Relation;
 
 export interface ExportInput extends Partial<Omit<ExportedRelations, "followers" | "following">> {

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import { ACCENT_RAMPS } from "@/lib/theme/accents";
+import { withOpacity } from "@/lib/theme/colors";
 import { addTestPost } from "@/tests/support/posts";
 import {
   advanceTimers,
@@ -8,6 +10,18 @@ import {
   renderSignedInApp,
 } from "@/tests/support/renderApp";
 import { addTestProfile, fillDisk, openTestScope, readStoredData } from "@/tests/support/scope";
+
+// Swipeable opens by measuring native views, which Jest lacks. This mock is always open.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => {
+  return function OpenSwipeable({ children, renderRightActions }) {
+    return (
+      <>
+        {children}
+        {renderRightActions(null, null, { close: jest.fn() })}
+      </>
+    );
+  };
+});
 
 async function createScopeWithProfiles(...handles) {
   const scope = await openTestScope();
@@ -58,12 +72,31 @@ test("one tap makes a profile active", async () => {
   expect(getAccountRow("shop")).not.toBeChecked();
 });
 
+test("other screens use the accent of the active profile", async () => {
+  const { scope } = await createScopeWithProfiles("studio", "shop");
+
+  await renderSignedInApp(scope, "/lists");
+
+  const expected = withOpacity(ACCENT_RAMPS.sky[400], 0.2);
+  const actual = screen.getByRole("button", { name: "Import data" });
+  expect(actual).toHaveStyle({ boxShadow: `0 4px 20px ${expected}` });
+});
+
 test("the add button is disabled at ten profiles", async () => {
   const { scope } = await createScopeWithProfiles(..."abcdefghij");
 
   await renderSignedInApp(scope);
 
   expect(screen.getByRole("button", { name: "Add account" })).toBeDisabled();
+});
+
+test("the swipe action opens the removal confirmation", async () => {
+  const { scope } = await createScopeWithProfiles("studio");
+  await renderSignedInApp(scope);
+
+  await fireEvent.press(screen.getByText("Remove", { includeHiddenElements: true }));
+
+  expect(await screen.findByRole("button", { name: "Remove account" })).toBeOnTheScreen();
 });
 
 test("the removal confirmation counts the queued posts", async () => {
@@ -97,7 +130,7 @@ test("confirming the removal deletes the profile", async () => {
   expect(screen.getByText("No accounts yet.")).toBeOnTheScreen();
 });
 
-test("adding a profile leads to its import", async () => {
+test("adding a profile navigates to its Import screen", async () => {
   const { scope } = await createScopeWithProfiles();
   const app = await renderSignedInApp(scope, "/accounts/new");
 
@@ -131,7 +164,7 @@ test("an edit appears in the list", async () => {
   expect(getAccountRow("studio")).toHaveTextContent(/Prints/);
 });
 
-test("leaving with unsaved changes asks first", async () => {
+test("leaving with unsaved changes requires confirmation", async () => {
   const { scope } = await createScopeWithProfiles("studio");
   const app = await renderSignedInApp(scope);
   await pressControl("Edit @studio");
@@ -144,11 +177,14 @@ test("leaving with unsaved changes asks first", async () => {
   expect(app.getPathname()).toBe("/");
 });
 
-test.each(["/no/such/page", "/accounts/unknown-id"])("%s leads back to the tabs", async (url) => {
-  const { scope } = await createScopeWithProfiles("studio");
-  await renderSignedInApp(scope, url);
+test.each(["/no/such/page", "/accounts/unknown-id"])(
+  "the unknown URL %s links to Accounts",
+  async (url) => {
+    const { scope } = await createScopeWithProfiles("studio");
+    await renderSignedInApp(scope, url);
 
-  await pressControl("Back to Rollcue");
+    await pressControl("Back to Rollcue");
 
-  expect(getAccountRow("studio")).toBeOnTheScreen();
-});
+    expect(getAccountRow("studio")).toBeOnTheScreen();
+  },
+);

@@ -107,6 +107,14 @@ describe("the code step", () => {
     expect(await services.tokenStorage.readToken()).toBe("test-token");
   });
 
+  test("enables autofill of a one-time code", async () => {
+    await renderSignIn();
+
+    await submitEmail();
+
+    expect(screen.getByLabelText("6-digit code")).toHaveProp("autoComplete", "one-time-code");
+  });
+
   test("reports a wrong code and clears it", async () => {
     await renderSignIn();
     await submitEmail();

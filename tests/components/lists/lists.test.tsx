@@ -35,7 +35,7 @@ async function renderLists(listName = "fans", input: ExportInput = EXPORT) {
   return { app, scope, profileId, services: scope.services };
 }
 
-async function visitFan() {
+async function openFanInInstagram() {
   await pressControl("Follow @ada");
   await pressControl("Open in Instagram");
 }
@@ -58,7 +58,7 @@ describe("the lists", () => {
     expect(getMany.mock.calls.join()).toContain(id);
   });
 
-  test("a profile without data leads to its import", async () => {
+  test("a profile without data links to its Import screen", async () => {
     const scope = await openTestScope();
     const profileId = await addTestProfile(scope);
     const app = await renderSignedInApp(scope, "/lists");
@@ -108,7 +108,17 @@ describe("the lists", () => {
     expect(screen.getByText("Everyone who follows you.")).toBeOnTheScreen();
   });
 
-  test("search narrows the rows", async () => {
+  test("the sort control changes which rows come first", async () => {
+    await renderLists("fans", { followers: createNumberedRelations(300) });
+    expect(getRowHandles()).not.toContain("user0");
+
+    await pressControl("Sort by");
+    await pressControl(/Name, A–Z/, "radio");
+
+    expect(getRowHandles()).toContain("user0");
+  });
+
+  test("search filters the rows", async () => {
     await renderLists("follows");
 
     await enterText("Search", "@EL");
@@ -188,14 +198,23 @@ describe("the action sheet", () => {
 });
 
 describe("the question on return", () => {
-  test("waits for the return", async () => {
+  test("is not shown until the app is in the foreground", async () => {
     const { services } = await renderLists();
-    await visitFan();
+    await openFanInInstagram();
     expect(screen.queryByText(QUESTION)).toBeNull();
 
     await returnToApp(services);
 
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  test("names the profile whose lists it changes", async () => {
+    const { services } = await renderLists();
+    await openFanInInstagram();
+
+    await returnToApp(services);
+
+    expect(screen.getByText(/^Yes updates the lists of @studio /)).toBeOnTheScreen();
   });
 
   test("is asked at launch after the process was ended", async () => {
@@ -212,7 +231,7 @@ describe("the question on return", () => {
     const { scope, profileId } = await openImportedProfile(EXPORT);
     const post = await addTestPost(scope, profileId);
     await renderSignedInApp(scope, "/lists");
-    await visitFan();
+    await openFanInInstagram();
     await returnToApp(scope.services);
 
     await navigateTo(`/posts/${post.id}`);
@@ -222,7 +241,7 @@ describe("the question on return", () => {
 
   test("No changes nothing and is not asked again", async () => {
     const { services } = await renderLists();
-    await visitFan();
+    await openFanInInstagram();
     await returnToApp(services);
 
     await pressControl("No");
@@ -234,7 +253,7 @@ describe("the question on return", () => {
 
   test("Yes can be undone", async () => {
     const { scope, services } = await renderLists();
-    await visitFan();
+    await openFanInInstagram();
     await answerYes(services);
 
     await pressControl("Undo");
@@ -244,7 +263,7 @@ describe("the question on return", () => {
 
   test("stays open with the reason when Yes cannot be saved", async () => {
     const { services } = await renderLists();
-    await visitFan();
+    await openFanInInstagram();
     fillDisk(services);
 
     await answerYes(services);
@@ -282,7 +301,7 @@ describe("review, insights and search", () => {
     expect(screen.getByText("@ben")).toBeOnTheScreen();
   });
 
-  test("a bar of the split opens its list", async () => {
+  test("a bar of the Insights chart opens its list", async () => {
     await renderLists();
     await pressControl("Insights");
 

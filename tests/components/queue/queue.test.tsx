@@ -65,7 +65,7 @@ describe("Queue", () => {
     expect(queryButton(/, @shop$/)).toBeOnTheScreen();
   });
 
-  test("points to a due post that the filter hides", async () => {
+  test("links to a due post that the filter hides", async () => {
     await addDuePost(await addInactiveProfile());
     await renderSignedInApp(scope, "/queue");
 
@@ -74,7 +74,7 @@ describe("Queue", () => {
     expect(queryButton(/Due, .*@shop$/)).toBeOnTheScreen();
   });
 
-  test("turns a post due while the app is open, without any notification", async () => {
+  test("shows a post as due at its time while the app is open, without any notification", async () => {
     ({ scope, profileId } = await openEditorScope());
     scope.services.reminders.system.permission = "denied";
     await addTestPost(scope, profileId, { scheduledAt: getTimeAhead(scope, 3) });
@@ -233,7 +233,7 @@ describe("reminders", () => {
     expect(app.getPathname()).toBe(`/posts/${post.id}`);
   });
 
-  test("a tap on the reminder of a deleted post explains it", async () => {
+  test("a tap on the reminder of a deleted post shows that it no longer exists", async () => {
     const post = await addDuePost();
     await deletePost(scope, post.id);
     scope.services.reminders.tapReminder(post.id);
@@ -286,6 +286,12 @@ describe("Post Now", () => {
     expect(screen.getByText("Make sure Instagram is on @shop")).toBeOnTheScreen();
   });
 
+  test("the Posted? question names the profile", async () => {
+    await shareDuePost();
+
+    expect(screen.getByText("Is this photo on @studio now?")).toBeOnTheScreen();
+  });
+
   test("Yes marks the post as posted and returns to the queue", async () => {
     await shareDuePost();
 
@@ -324,7 +330,7 @@ describe("Post Now", () => {
     expect(screen.getByText("Posted?")).toBeOnTheScreen();
   });
 
-  test("asks again after a restart", async () => {
+  test("shows the Posted? question again after a restart", async () => {
     await sharePost(scope, await addDuePost());
 
     await renderSignedInApp(scope);
@@ -332,7 +338,7 @@ describe("Post Now", () => {
     expect(screen.getByText("Posted?")).toBeOnTheScreen();
   });
 
-  test("says so when the photo was not saved", async () => {
+  test("reports a photo that was not saved to the camera roll", async () => {
     scope.services.cameraRoll.isPermissionDenied = true;
 
     await shareDuePost();

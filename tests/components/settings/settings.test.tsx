@@ -98,7 +98,7 @@ describe("reminder permissions", () => {
 });
 
 describe("language", () => {
-  test("a choice applies at once to the screen and the reminders, and is stored", async () => {
+  test("a choice applies immediately to the screen and the reminders, and is stored", async () => {
     const { services } = await renderSettings();
 
     await pressRow("Language");
@@ -156,6 +156,14 @@ describe("language", () => {
 });
 
 describe("owners", () => {
+  test("the sign-out confirmation states that the data is kept", async () => {
+    await renderSettings();
+
+    await pressRow("Sign out");
+
+    expect(screen.getByText(/stay on this phone\. Reminders stop/)).toBeOnTheScreen();
+  });
+
   test("signing in again restores the data and the reminders", async () => {
     const scope = await renderSettings(createFakeServices({ sendRequest: createFakeApi() }));
     await signOut();
@@ -200,7 +208,7 @@ describe("owners", () => {
     expect([...services.disk.entries.keys()]).toEqual([]);
   });
 
-  test("Delete account without the network says so and keeps the data", async () => {
+  test("Delete account without the network shows an error and keeps the data", async () => {
     const { services } = await renderSettings();
     const expected = new Map(services.disk.entries);
 

@@ -16,7 +16,7 @@ export class App {
     private readonly hasExtremeValues: boolean,
   ) {}
 
-  /** Loads the page anew, which restarts the app on the same disk. */
+  /** Reloads the page, which restarts the app on the same disk. */
   async launch(path = "/") {
     await this.page.goto(path);
     await this.page.waitForFunction(() => window.rollcue !== undefined);

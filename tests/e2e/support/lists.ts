@@ -21,7 +21,7 @@ export async function openList(app: App, listName: ListName) {
   await expect(getListTab(app, listName)).toHaveAttribute("aria-selected", "true");
 }
 
-/** Presses `buttonName`, which opens Instagram, and comes back. */
+/** Presses `buttonName`, which opens Instagram, and returns to the app. */
 export async function visitInstagram(app: App, buttonName = app.t("lists.action.open")) {
   const countOpenedUrls = () =>
     app.page.evaluate(() => window.rollcue.services.links.openedUrls.length);

@@ -4,11 +4,11 @@ import { createTimeSlicer } from "@/lib/async/timeSlicer";
 const ITEMS = Array.from({ length: 10_001 }, (_, index) => ({ index, key: (index * 7919) % 101 }));
 
 test("sorting several batches equals a stable sort", async () => {
-  const compare = (left: { key: number }, right: { key: number }) => left.key - right.key;
+  const compareByKey = (left: { key: number }, right: { key: number }) => left.key - right.key;
 
-  const actual = await sortInSlices(ITEMS, createTimeSlicer(), compare);
+  const actual = await sortInSlices(ITEMS, createTimeSlicer(), compareByKey);
 
-  expect(actual).toEqual([...ITEMS].sort(compare));
+  expect(actual).toEqual([...ITEMS].sort(compareByKey));
 });
 
 test("mapping several batches keeps every item in order", async () => {
@@ -17,7 +17,7 @@ test("mapping several batches keeps every item in order", async () => {
   expect(actual).toEqual([...ITEMS.keys()]);
 });
 
-test("filtering offers the thread between batches", async () => {
+test("filtering yields between batches", async () => {
   const slicer = { yieldIfDue: jest.fn(async () => {}) };
 
   await filterInSlices(ITEMS, slicer, () => true);

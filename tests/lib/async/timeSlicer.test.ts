@@ -2,7 +2,7 @@ import { createTimeSlicer } from "@/lib/async/timeSlicer";
 
 beforeEach(() => jest.useFakeTimers());
 
-test("within a slice, the thread is not released", async () => {
+test("within a slice, yieldIfDue does not yield", async () => {
   await createTimeSlicer().yieldIfDue();
 
   expect(jest.getTimerCount()).toBe(0);

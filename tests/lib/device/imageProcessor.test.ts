@@ -43,7 +43,7 @@ test("the result is a JPEG with the size of the rendered, upright image", async 
   expect(image.saveAsync).toHaveBeenCalledWith({ format: "jpeg", compress: 0.9 });
 });
 
-test("cropping cuts out the region before it resizes", async () => {
+test("cropImage crops before it resizes", async () => {
   const { crop, resize } = mockManipulator().context;
   const outputSize = { width: 1080, height: 1350 };
 

@@ -43,7 +43,7 @@ test("a rotated source is cropped in its upright orientation", async () => {
   expect(actual.region).toEqual({ x: 0, y: 320, width: 1440, height: 1920 });
 });
 
-test("no stored file is the picked one, which can carry a location", async () => {
+test("no stored file has location metadata", async () => {
   const files = await storeFakePhoto({ width: 1080, height: 1080, hasLocation: true });
 
   expect(files.filter((file) => file.hasLocation)).toEqual([]);

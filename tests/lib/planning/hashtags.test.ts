@@ -26,7 +26,7 @@ test.each([
   expect(insertHashtags(caption, ["#art", "#film"])).toBe(expected);
 });
 
-test("a set's text needs no # and loses its duplicates", () => {
+test("parsing a set adds each missing # and removes duplicates", () => {
   expect(parseSetHashtags("art, #film\nArt#35mm")).toEqual(["#art", "#film", "#35mm"]);
 });
 

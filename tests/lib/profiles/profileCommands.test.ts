@@ -32,6 +32,7 @@ test.each([
   ["@", "handleRequired"],
   ["a".repeat(31), "handleTooLong"],
   ["bad handle!", "handleCharacters"],
+  ["my-shop", "handleCharacters"],
   ["café", "handleCharacters"],
   ["STUDIO", "handleDuplicate"],
 ])("input %j is refused with %s", async (input, expectedKey) => {
@@ -40,6 +41,12 @@ test.each([
   await expect(addTestProfile(scope, input)).rejects.toMatchObject({
     messageKey: `accounts.errors.${expectedKey}`,
   });
+});
+
+test("an empty label is stored as null", async () => {
+  const { scope } = await createScopeWithProfiles("studio");
+
+  expect(scope.store.getState().profiles[0].label).toBeNull();
 });
 
 test("the eleventh profile is refused", async () => {

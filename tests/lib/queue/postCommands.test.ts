@@ -3,6 +3,7 @@ import {
   deletePost,
   editPost,
   markPostAsPosted,
+  setSharingState,
   snoozePost,
   swapPostTimes,
 } from "@/lib/queue/postCommands";
@@ -77,6 +78,14 @@ describe("addPosts", () => {
     const actual = addTestPost(scope, profileId, { scheduledAt: getTimeAhead(scope, minutes) });
 
     await expect(actual).rejects.toMatchObject(createRefusal(errorName));
+  });
+
+  test("refuses a time 1 millisecond less than 2 minutes ahead", async () => {
+    const scheduledAt = new Date(getTimeAhead(scope, 2).getTime() - 1);
+
+    const actual = addTestPost(scope, profileId, { scheduledAt });
+
+    await expect(actual).rejects.toMatchObject(createRefusal("timeTooEarly"));
   });
 
   test("accepts a caption of 2,200 UTF-16 code units", async () => {
@@ -188,7 +197,15 @@ describe("editPost", () => {
     expect(getTestPost(scope, post.id).caption).toBe("Evening light");
   });
 
-  test("validates a changed time", async () => {
+  test("refuses a caption of 2,201 UTF-16 code units", async () => {
+    const post = await addTestPost(scope, profileId);
+
+    const actual = editFields(post, { caption: "a".repeat(2201) });
+
+    await expect(actual).rejects.toMatchObject(createRefusal("captionTooLong"));
+  });
+
+  test("refuses a changed time that is 1 minute ahead", async () => {
     const post = await addTestPost(scope, profileId);
 
     const actual = editFields(post, { scheduledAt: getTimeAhead(scope, 1) });
@@ -276,7 +293,7 @@ describe("swapPostTimes", () => {
     expect(actual).toEqual([second.scheduledAt, first.scheduledAt]);
   });
 
-  test("applies the 2-minute rule", async () => {
+  test("refuses a post that is due in less than 2 minutes", async () => {
     const imminentPost = await addTestPost(scope, profileId);
     advanceClock(scope, 59);
     const laterPost = await addTestPost(scope, profileId);
@@ -314,6 +331,15 @@ test("a scheduled post can be posted early", async () => {
 
   const expected = { status: "posted", postedAt: scope.services.clock.now().toISOString() };
   expect(getTestPost(scope, post.id)).toMatchObject(expected);
+});
+
+test("marking a post as posted clears isAwaitingConfirmation", async () => {
+  const post = await addDuePost();
+  await setSharingState(scope, post.id, { isAwaitingConfirmation: true });
+
+  await markPostAsPosted(scope, post.id);
+
+  expect(getTestPost(scope, post.id).isAwaitingConfirmation).toBe(false);
 });
 
 test("deleting a post deletes its images", async () => {

@@ -187,7 +187,7 @@ class QueueSimulation {
     }
   }
 
-  /** Adds a new profile in its place, so that one always exists. */
+  /** Replaces the profile with a new one, so that one always exists. */
   async removeProfile(profileIndex: number) {
     const index = profileIndex % this.profileIds.length;
     await removeProfile(this.scope, this.profileIds[index]);

@@ -66,7 +66,7 @@ function silenceWarnings() {
   jest.spyOn(console, "warn").mockImplementation(() => {});
 }
 
-describe("content", () => {
+describe("a reminder's payload", () => {
   test("names the profile and shows the caption and the thumbnail", async () => {
     const post = await addPost(60, "Morning\n\nlight");
 
@@ -89,7 +89,7 @@ describe("content", () => {
     expect(getPayload(post.id)?.body).toBe("Your photo is ready. Tap to post it.");
   });
 
-  test("follows a changed handle", async () => {
+  test("is updated when the handle changes", async () => {
     const post = await addPost();
 
     await editProfile(scope, profileId, { handle: "atelier", label: "", accent: "sky" });
@@ -98,7 +98,7 @@ describe("content", () => {
     expect(getPayload(post.id)?.title).toBe("Time to post on @atelier");
   });
 
-  test("follows the language", async () => {
+  test("is updated when the language changes", async () => {
     const post = await addPost();
 
     await relaunchApp("de");
@@ -107,7 +107,7 @@ describe("content", () => {
     expect(reminders.system.snoozeLabel).toBe("Später");
   });
 
-  test("carries the number of posts that will be due on delivery", async () => {
+  test("has a badgeCount equal to the number of posts that will be due on delivery", async () => {
     await addDeliveredPost();
     const second = await addPost(120);
     const first = await addPost(60);
@@ -146,7 +146,7 @@ describe("reconciliation", () => {
     expect(Object.keys(getPendingTimes(scope))).toEqual([post.id]);
   });
 
-  test("leaves an unchanged reminder alone", async () => {
+  test("does not reschedule an unchanged reminder", async () => {
     await addPost();
     const schedule = jest.spyOn(reminders, "schedule");
 
@@ -219,6 +219,12 @@ describe("reconciliation", () => {
     expect(actual).toHaveLength(60);
     expect(actual).toEqual(expect.arrayContaining(earlyInputs.map(({ id }) => id)));
   });
+});
+
+test("a delivered reminder updates the badge while the app is open", async () => {
+  await addDeliveredPost();
+
+  expect(scope.services.appBadge.count).toBe(1);
 });
 
 describe("without the permission", () => {

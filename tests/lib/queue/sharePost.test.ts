@@ -26,7 +26,7 @@ test("copies the caption unchanged", async () => {
   expect(scope.services.clipboard.text).toBe("Morning light\n#sunrise");
 });
 
-test("leaves the clipboard alone when there is no caption", async () => {
+test("does not write to the clipboard when there is no caption", async () => {
   await sharePost(scope, await addTestPost(scope, profileId, { caption: "" }));
 
   expect(scope.services.clipboard.text).toBeNull();
