@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -33,24 +33,31 @@ function Count({ value, label }: { value: number; label: string }): ReactNode {
 
 interface AccountCardProps {
   profile: Profile;
-  onRemove(): void;
+  onRemove(profile: Profile): void;
 }
 
-export function AccountCard({ profile, onRemove }: AccountCardProps): ReactNode {
+export const AccountCard = memo(function AccountCard({
+  profile,
+  onRemove,
+}: AccountCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const activateProfile = useActivateProfile();
   const { id, handle, label, isActive, lastImportAt } = profile;
 
   return (
-    <SwipeRow removeAction={{ label: t("accounts.remove.action"), onPress: onRemove }}>
+    <SwipeRow
+      removeAction={{ label: t("accounts.remove.action"), onPress: () => onRemove(profile) }}
+    >
       <Card isHighlighted={isActive}>
         <Touchable
           role="radio"
           aria-checked={isActive}
           feedback="selection"
           accessibilityActions={[{ name: "remove", label: t("accounts.remove.action") }]}
-          onAccessibilityAction={(event) => event.nativeEvent.actionName === "remove" && onRemove()}
+          onAccessibilityAction={(event) =>
+            event.nativeEvent.actionName === "remove" && onRemove(profile)
+          }
           onPress={() => activateProfile(id)}
           className="gap-3 px-4 py-3.5"
         >
@@ -105,4 +112,4 @@ export function AccountCard({ profile, onRemove }: AccountCardProps): ReactNode 
       </Card>
     </SwipeRow>
   );
-}
+});

@@ -68,11 +68,7 @@ export function AccountsScreen(): ReactNode {
     <ScrollScreen header={header} gap={10}>
       {isAtLimit && <Banner tone="accent" message={t("accounts.errors.limitReached", { limit })} />}
       {profiles.map((profile) => (
-        <AccountCard
-          key={profile.id}
-          profile={profile}
-          onRemove={() => setProfileToRemove(profile)}
-        />
+        <AccountCard key={profile.id} profile={profile} onRemove={setProfileToRemove} />
       ))}
       <Text variant="footnote" tone="tertiary" className="mt-2 text-center">
         {t("accounts.footnote")}

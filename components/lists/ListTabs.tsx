@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -15,7 +15,7 @@ interface ListTabsProps {
 }
 
 /** The selected tab is the route's `list` parameter, so other screens can link to a list. */
-export function ListTabs({ listName, lists }: ListTabsProps): ReactNode {
+export const ListTabs = memo(function ListTabs({ listName, lists }: ListTabsProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const tabs = LIST_NAMES.map((value) => ({
@@ -28,4 +28,4 @@ export function ListTabs({ listName, lists }: ListTabsProps): ReactNode {
       <FilterTabs tabs={tabs} value={listName} onChange={(list) => router.setParams({ list })} />
     </View>
   );
-}
+});

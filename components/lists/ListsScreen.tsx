@@ -1,5 +1,5 @@
 import { router, useIsFocused } from "expo-router";
-import { type ReactNode, useMemo, useState } from "react";
+import { memo, type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ProfileSwitcher } from "@/components/accounts/ProfileSwitcher";
@@ -29,6 +29,22 @@ function ListsSkeleton({ listName }: { listName: ListName }): ReactNode {
   );
 }
 
+const ListsHeader = memo(function ListsHeader({ profileId }: { profileId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayMonth } = useFormatter();
+  const snapshot = useSnapshot(profileId);
+  return (
+    <>
+      <ScreenHeader
+        title={t("common.tabs.lists")}
+        subtitle={snapshot && t("lists.importedOn", { date: formatDayMonth(snapshot.importedAt) })}
+        actions={snapshot && <ListsHeaderActions profileId={profileId} />}
+      />
+      <ProfileSwitcher />
+    </>
+  );
+});
+
 function ProfileListsScreen({
   profile,
   listName,
@@ -36,27 +52,19 @@ function ProfileListsScreen({
   profile: Profile;
   listName: ListName;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDayMonth } = useFormatter();
-  const snapshot = useSnapshot(profile.id);
   const [options, setOptions] = useState(DEFAULT_LIST_OPTIONS);
   const view = useMemo(() => ({ ...options, listName }), [options, listName]);
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t("common.tabs.lists")}
-        subtitle={snapshot && t("lists.importedOn", { date: formatDayMonth(snapshot.importedAt) })}
-        actions={snapshot && <ListsHeaderActions profileId={profile.id} />}
-      />
-      <ProfileSwitcher />
+      <ListsHeader profileId={profile.id} />
       <ListsLoader profile={profile} skeleton={<ListsSkeleton listName={listName} />}>
-        {(lists, loadedSnapshot) => (
+        {(lists, snapshot) => (
           <>
             <ListTabs listName={listName} lists={lists} />
             <ListContent
               profile={profile}
-              snapshot={loadedSnapshot}
+              snapshot={snapshot}
               lists={lists}
               view={view}
               onChangeOptions={(changes) => setOptions((current) => ({ ...current, ...changes }))}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactNode, useMemo, useState } from "react";
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -28,7 +28,7 @@ const VIEWS = ["list", "calendar", "grid"] as const;
 
 type QueueView = (typeof VIEWS)[number];
 
-function ProfileQueue({ profile }: { profile: Profile }): ReactNode {
+const ProfileQueue = memo(function ProfileQueue({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const now = useQueueTime();
   const profileCount = useProfiles().length;
@@ -112,11 +112,12 @@ function ProfileQueue({ profile }: { profile: Profile }): ReactNode {
       {renderContent()}
     </Screen>
   );
-}
+});
 
 export function QueueScreen(): ReactNode {
   const { t } = useTranslation();
-  const profile = useActiveProfile();
+  // A switch on another tab shows that tab's result before this one rebuilds its list.
+  const profile = useDeferredValue(useActiveProfile());
   if (profile !== undefined) {
     return <ProfileQueue profile={profile} />;
   }

@@ -10,7 +10,7 @@ import {
 } from "@/lib/theme/accents";
 import { parseColorChannels } from "@/lib/theme/colors";
 
-const AccentContext = createContext<AccentName>(DEFAULT_ACCENT);
+export const AccentContext = createContext<AccentName>(DEFAULT_ACCENT);
 
 export function useAccentName(): AccentName {
   return use(AccentContext);

@@ -1,12 +1,15 @@
+import { use } from "react";
+
+import { ACCENT_RAMPS } from "@/lib/theme/accents";
 import { COLORS } from "@/lib/theme/colors";
 
-import { useAccent } from "./AccentScope";
+import { AccentContext } from "./AccentScope";
 
 /** The foreground colors of text and icons. */
 export type Tone =
   "primary" | "secondary" | "tertiary" | "inverse" | "accent" | "success" | "warning" | "danger";
 
+/** Only the accent tone reads the context, so a profile switch does not render all text again. */
 export function useToneColor(tone: Tone): string {
-  const accent = useAccent();
-  return tone === "accent" ? accent[300] : COLORS[tone];
+  return tone === "accent" ? ACCENT_RAMPS[use(AccentContext)][300] : COLORS[tone];
 }

@@ -47,7 +47,9 @@ export function withActiveProfile(data: OwnerData, profileId: string): OwnerData
   if (target === undefined || target.isActive) {
     return data;
   }
-  const profiles = data.profiles.map((profile) => ({ ...profile, isActive: profile === target }));
+  const profiles = data.profiles.map((profile) =>
+    profile === target || profile.isActive ? { ...profile, isActive: profile === target } : profile,
+  );
   return { ...data, profiles };
 }
 
