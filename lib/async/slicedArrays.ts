@@ -47,6 +47,16 @@ export async function createSetInSlices<Item, Key>(
   return keys;
 }
 
+export async function joinInSlices<Item>(
+  items: readonly Item[],
+  slicer: TimeSlicer,
+  separator: string,
+): Promise<string> {
+  const parts: string[] = [];
+  await forEachBatch(items, slicer, (batch) => parts.push(batch.join(separator)));
+  return parts.join(separator);
+}
+
 /** A stable merge sort that returns a new array. */
 export async function sortInSlices<Item extends object>(
   items: readonly Item[],
@@ -60,6 +70,10 @@ export async function sortInSlices<Item extends object>(
   const middleIndex = Math.floor(items.length / 2);
   const left = await sortInSlices(items.slice(0, middleIndex), slicer, compare);
   const right = await sortInSlices(items.slice(middleIndex), slicer, compare);
+  // Exports list the newest follow first, so sorting by date rarely has anything to merge.
+  if (compare(left.at(-1) as Item, right[0] as Item) <= 0) {
+    return left.concat(right);
+  }
 
   const merged: Item[] = [];
   let leftIndex = 0;

@@ -1,4 +1,4 @@
-import { Parser } from "htmlparser2";
+import { type Handler, Parser, type ParserOptions } from "htmlparser2";
 
 import { forEachBatch } from "@/lib/async/slicedArrays";
 import type { TimeSlicer } from "@/lib/async/timeSlicer";
@@ -18,6 +18,12 @@ const RECORD_CLASS = "uiBoxWhite";
 const THREADS_LINK_PATTERN = /^https?:\/\/(?:www\.)?threads\.(?:com|net)\//i;
 /** A valid file has 12 month names. The limit bounds the work for a malformed one. */
 const MAX_MONTH_NAME_COUNT = 48;
+/** Instagram writes lower-case names and closes every element, so these steps only cost time. */
+const PARSER_OPTIONS: ParserOptions = {
+  lowerCaseTags: false,
+  lowerCaseAttributeNames: false,
+  openImpliesClose: false,
+};
 
 interface HtmlRecord {
   handle: string | undefined;
@@ -48,7 +54,7 @@ function createPageParser(page: Page): Parser {
     }
   }
 
-  return new Parser({
+  const handler: Partial<Handler> = {
     onopentag(name, attributes) {
       page.hasMainElement ||= name === "main" || attributes.role === "main";
       if (name === "div") {
@@ -78,7 +84,8 @@ function createPageParser(page: Page): Parser {
         page.hasEndTag = true;
       }
     },
-  });
+  };
+  return new Parser(handler, PARSER_OPTIONS);
 }
 
 /** Resolves to null when the page is a Threads list. */

@@ -6,7 +6,7 @@
 //          a date. Relations past the end of `offsets` have no date.
 import { z } from "zod";
 
-import { forEachBatch, mapInSlices } from "@/lib/async/slicedArrays";
+import { forEachBatch, joinInSlices, mapInSlices } from "@/lib/async/slicedArrays";
 import type { TimeSlicer } from "@/lib/async/timeSlicer";
 import { StorageReadError } from "@/lib/storage/errors";
 import type { BlobReference } from "@/lib/storage/fields";
@@ -33,7 +33,9 @@ async function encodeDates(relations: SortedRelations, slicer: TimeSlicer): Prom
     previousSince += offset;
     return offset;
   });
-  return JSON.stringify({ order: relations.dateOrder, offsets });
+  // One JSON.stringify of a million numbers would block the thread for several frames.
+  const orderText = await joinInSlices(relations.dateOrder, slicer, ",");
+  return `{"order":[${orderText}],"offsets":[${await joinInSlices(offsets, slicer, ",")}]}`;
 }
 
 export async function writeStoredList(
@@ -44,13 +46,13 @@ export async function writeStoredList(
   const handles = await mapInSlices(relations.byName, slicer, (relation) => relation.handle);
   return {
     count: handles.length,
-    handles: await transaction.writeBlob(handles.join(HANDLE_SEPARATOR)),
+    handles: await transaction.writeBlob(await joinInSlices(handles, slicer, HANDLE_SEPARATOR)),
     dates: await transaction.writeBlob(await encodeDates(relations, slicer)),
   };
 }
 
 /** Resolves to the handles in name order. */
-export async function readStoredHandles(readBlob: ReadBlob, list: StoredList): Promise<string[]> {
+async function readStoredHandles(readBlob: ReadBlob, list: StoredList): Promise<string[]> {
   const text = await readBlob(list.handles);
   const handles = text === "" ? [] : text.split(HANDLE_SEPARATOR);
   if (handles.length !== list.count) {

@@ -1,4 +1,4 @@
-import { filterInSlices, mapInSlices, sortInSlices } from "@/lib/async/slicedArrays";
+import { filterInSlices, joinInSlices, mapInSlices, sortInSlices } from "@/lib/async/slicedArrays";
 import { createTimeSlicer } from "@/lib/async/timeSlicer";
 
 const ITEMS = Array.from({ length: 10_001 }, (_, index) => ({ index, key: (index * 7919) % 101 }));
@@ -9,6 +9,22 @@ test("sorting several batches equals a stable sort", async () => {
   const actual = await sortInSlices(ITEMS, createTimeSlicer(), compareByKey);
 
   expect(actual).toEqual([...ITEMS].sort(compareByKey));
+});
+
+test("sorting batches that are already in order keeps them", async () => {
+  const actual = await sortInSlices(
+    ITEMS,
+    createTimeSlicer(),
+    (left, right) => left.index - right.index,
+  );
+
+  expect(actual).toEqual(ITEMS);
+});
+
+test("joining several batches equals one join", async () => {
+  const indexes = [...ITEMS.keys()];
+
+  expect(await joinInSlices(indexes, createTimeSlicer(), ",")).toBe(indexes.join(","));
 });
 
 test("mapping several batches keeps every item in order", async () => {
