@@ -68,6 +68,8 @@ export function FailureBanner({
     message = t(`importing.errors.${code}.message`, { fileName, limit: MAX_FILE_MEGABYTES });
   } else if (code === "file_too_large") {
     message = t("importing.errors.totalTooLarge", { limit: MAX_TOTAL_MEGABYTES });
+  } else if (code === "conflicting_lists") {
+    message = t("importing.errors.differentDates");
   } else {
     message = t("importing.errors.notAnExport");
   }

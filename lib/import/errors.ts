@@ -6,7 +6,9 @@ export type FileFailure =
   | { code: "file_too_large"; fileName: string | null }
   /** `fileName` names the malformed file, or is null when no file belongs to an export. */
   | { code: "unrecognized_file"; fileName: string | null }
-  | { code: "empty_file" | "unreadable_file" | "conflicting_lists"; fileName: string }
+  /** `fileName` is null when the lists come from ZIPs with different export dates. */
+  | { code: "conflicting_lists"; fileName: string | null }
+  | { code: "empty_file" | "unreadable_file"; fileName: string }
   | { code: "handle_mismatch"; ownerHandle: string };
 
 /** The picked files are valid, but the file named `fileName` is not among them. */

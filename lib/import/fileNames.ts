@@ -21,10 +21,16 @@ export interface ArchiveName {
 
 /** What browsers and file managers append to a second copy: " (2)", " 2", "-2" or " copy". */
 const COPY_SUFFIX_PATTERN = /(?: ?\(\d+\)|[ -]\d{1,2}| (?:- )?copy){1,2}(?=\.[a-z]+$)/;
-const LIST_NAME_PATTERN = /^(followers|following)(?:_([1-9]\d*))?\.(json|html)$/;
+/**
+ * File managers mark a copy in the phone's language, before or after the name: "Kopie von
+ * followers_2", "followers_2 - Kopie". An ignored last shard would shorten the list, so any such
+ * text is accepted. Without a shard number, "_" starts another list's name: "following_hashtags".
+ */
+const LIST_NAME_PATTERN = /(?:^|\s)(followers|following)(?:_([1-9]\d*)|(?!\w)).*\.(json|html)$/;
 const ARCHIVE_NAME_PATTERNS = [
   /^instagram-([a-z0-9._]{1,30})-(\d{4}-\d{2}-\d{2})-[a-z0-9]{8}/,
-  /^([a-z0-9._]{1,30})_(20\d{6})(?:_part_\d+)?\.zip$/,
+  // The earlier form. With a year after 2024 it is a name that the owner chose: "backup_20270110".
+  /^([a-z0-9._]{1,30})_(20(?:1\d|2[0-4])\d{4})(?:_part_\d+)?\.zip$/,
 ];
 
 function normalizeName(fileName: string): string {

@@ -1,5 +1,5 @@
-import { countRetainedFollowers } from "@/lib/relations/saveSnapshot";
-import { findSnapshot } from "@/lib/relations/snapshotRules";
+import { createTimeSlicer } from "@/lib/async/timeSlicer";
+import { compareWithSnapshot } from "@/lib/relations/exportComparison";
 import type { OwnerScope } from "@/lib/storage/ownerScope";
 
 import type { ImportedExport } from "./importRelations";
@@ -21,21 +21,24 @@ export async function createImportPreview(
   profileId: string,
   importedExport: ImportedExport,
 ): Promise<ImportPreview> {
-  const { relations } = importedExport;
-  const retention = await countRetainedFollowers(scope, profileId, relations);
-  const data = scope.store.getState();
-  const storedExportedAt = findSnapshot(data, profileId)?.exportedAt ?? null;
+  const { relations, warnings } = importedExport;
+  const comparison = await compareWithSnapshot(
+    scope.store,
+    profileId,
+    relations,
+    createTimeSlicer(),
+  );
+  const previousCount = comparison?.previous.followers.count ?? 0;
+  const retainedCount = comparison?.retainedCount ?? 0;
+  const isPartialByComparison = comparison?.isPartial && !relations.hasPartialDateRange;
+  const { pendingActions } = scope.store.getState();
   return {
     ...importedExport,
-    lowRetention:
-      retention !== null && retention.retainedCount < retention.previousCount / 2
-        ? retention
-        : null,
-    isOlderThanSnapshot:
-      relations.exportedAt !== null &&
-      storedExportedAt !== null &&
-      relations.exportedAt < storedExportedAt,
-    pendingActionCount: data.pendingActions.filter((action) => action.profileId === profileId)
-      .length,
+    warnings: isPartialByComparison
+      ? [...warnings, "partial_date_range" as const].sort()
+      : warnings,
+    lowRetention: retainedCount < previousCount / 2 ? { previousCount, retainedCount } : null,
+    isOlderThanSnapshot: comparison?.isOlder ?? false,
+    pendingActionCount: pendingActions.filter((action) => action.profileId === profileId).length,
   };
 }

@@ -1,6 +1,11 @@
 import { secondsInDay } from "date-fns/constants";
 
 import { createTimeSlicer } from "@/lib/async/timeSlicer";
+import {
+  type DateRange,
+  joinDateRanges,
+  MAX_PARTIAL_RANGE_SECONDS,
+} from "@/lib/relations/dateRange";
 import type { ExportedRelations } from "@/lib/relations/relation";
 import type { PickedFile } from "@/lib/services/documentPicker";
 
@@ -8,10 +13,8 @@ import { ImportError, type ImportFailure, type IncompleteSelection } from "./err
 import { LIST_KINDS, type ListKind } from "./listContent";
 import type { ProgressHandler } from "./parseFile";
 import { readSelection, type SelectedShard, type Selection } from "./readSelection";
-import { type DateRange, findMissingShardNumber, mayLackLastShard, mergeShards } from "./shards";
+import { findMissingShardNumber, mayLackLastShard, mergeShards } from "./shards";
 
-/** Instagram's default range is one year; the rest is a margin. */
-const MAX_PARTIAL_RANGE_SECONDS = 370 * secondsInDay;
 const MIN_PARTIAL_RANGE_GAP_SECONDS = 180 * secondsInDay;
 
 export type ImportWarning = "empty_list" | "partial_date_range" | "skipped_entries";
@@ -60,6 +63,10 @@ function findMissingFile(selection: Selection): IncompleteSelection | null {
   return null;
 }
 
+function listExportDates({ shards }: Selection): string[] {
+  return [...new Set(shards.flatMap((shard) => shard.exportedAt ?? []))];
+}
+
 function validateSelection(selection: Selection, profileHandle: string): ImportFailure | null {
   if (selection.shards.length === 0 && selection.ownerHandles.length === 0) {
     return { code: "unrecognized_file", fileName: null };
@@ -67,6 +74,9 @@ function validateSelection(selection: Selection, profileHandle: string): ImportF
   const ownerHandle = selection.ownerHandles.find((handle) => handle !== profileHandle);
   if (ownerHandle !== undefined) {
     return { code: "handle_mismatch", ownerHandle };
+  }
+  if (listExportDates(selection).length > 1) {
+    return { code: "conflicting_lists", fileName: null };
   }
   return findMissingFile(selection);
 }
@@ -81,16 +91,6 @@ function isPartialDateRange(followers: DateRange | null, following: DateRange | 
     newest - followers.oldest <= MAX_PARTIAL_RANGE_SECONDS &&
     followers.oldest - following.oldest >= MIN_PARTIAL_RANGE_GAP_SECONDS
   );
-}
-
-function joinDateRanges(left: DateRange | null, right: DateRange | null): DateRange | null {
-  if (left === null || right === null) {
-    return left ?? right;
-  }
-  return {
-    oldest: Math.min(left.oldest, right.oldest),
-    newest: Math.max(left.newest, right.newest),
-  };
 }
 
 async function readExport(
@@ -108,6 +108,7 @@ async function readExport(
   const followers = await mergeShards(followerShards, slicer);
   const following = await mergeShards(getShards(selection, "following"), slicer);
   const hasPartialDateRange = isPartialDateRange(followers.dateRange, following.dateRange);
+  const isLastShardFull = mayLackLastShard(followerShards);
 
   const warnings: ImportWarning[] = [];
   if (followers.relations.length === 0 || following.relations.length === 0) {
@@ -124,12 +125,13 @@ async function readExport(
     relations: {
       followers: followers.relations,
       following: following.relations,
-      exportedAt: selection.exportedAt,
-      hasPartialDateRange,
+      exportedAt: listExportDates(selection)[0] ?? null,
+      // Shards are newest first, so a missing last one has the effect of a limited date range.
+      hasPartialDateRange: hasPartialDateRange || isLastShardFull,
     },
     warnings,
     dateRange: joinDateRanges(followers.dateRange, following.dateRange),
-    mayLackLastShard: mayLackLastShard(followerShards),
+    mayLackLastShard: isLastShardFull,
   };
 }
 

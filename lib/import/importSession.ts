@@ -25,7 +25,7 @@ export interface ImportSession {
   percentStore: StoreApi<number>;
   /** Reads `files` together with the kept ones. */
   addFiles(profile: Profile, files: readonly PickedFile[]): Promise<void>;
-  /** Reads the last selection again, for another profile or a changed handle. */
+  /** Reads the last selection again. For another profile, the kept files are dropped. */
   retryImport(profile: Profile): Promise<void>;
   /** Stops reading, and returns to the state before it. */
   cancelReading(): void;
@@ -55,7 +55,8 @@ export function createImportSession(scope: OwnerScope): ImportSession {
   const store = createStore<ImportState>(() => INITIAL_STATE);
   const percentStore = createStore<number>(() => 0);
   let choosingState = INITIAL_STATE;
-  let selectedFiles: readonly PickedFile[] = [];
+  let addedFiles: readonly PickedFile[] = [];
+  let lastProfileId: string | null = null;
   let abortController = new AbortController();
 
   function showChoosingState(state: ChoosingState): void {
@@ -67,7 +68,20 @@ export function createImportSession(scope: OwnerScope): ImportSession {
     percentStore.setState(Math.floor(fraction * 100));
   }
 
+  function listSelectedFiles(): PickedFile[] {
+    // A file that is picked again replaces the kept one.
+    const keptFiles = (choosingState.incompleteSelection?.listFiles ?? []).filter(
+      (keptFile) => !addedFiles.some((file) => file.name === keptFile.name),
+    );
+    return [...keptFiles, ...addedFiles];
+  }
+
   async function runImport(profile: Profile): Promise<void> {
+    if (profile.id !== lastProfileId) {
+      // List files name no owner, so nothing else would stop them from joining another export.
+      choosingState = INITIAL_STATE;
+      lastProfileId = profile.id;
+    }
     abortController.abort();
     abortController = new AbortController();
     const { signal } = abortController;
@@ -75,7 +89,7 @@ export function createImportSession(scope: OwnerScope): ImportSession {
     store.setState({ step: "reading" }, true);
     try {
       const options = { profileHandle: profile.handle, signal, onProgress: reportProgress };
-      const result = await importRelations(selectedFiles, options);
+      const result = await importRelations(listSelectedFiles(), options);
       const outcome =
         result.outcome === "ok"
           ? await createImportPreview(scope, profile.id, result)
@@ -100,11 +114,7 @@ export function createImportSession(scope: OwnerScope): ImportSession {
     store,
     percentStore,
     addFiles(profile, files) {
-      // A file that is picked again replaces the kept one.
-      const keptFiles = (choosingState.incompleteSelection?.listFiles ?? []).filter(
-        (keptFile) => !files.some((file) => file.name === keptFile.name),
-      );
-      selectedFiles = [...keptFiles, ...files];
+      addedFiles = files;
       return runImport(profile);
     },
     retryImport: runImport,

@@ -12,13 +12,14 @@ export interface SelectedShard extends Shard {
   /** The list file itself, or the ZIP that holds it. */
   pickedFile: PickedFile;
   isFromArchive: boolean;
+  /** The export date in the name of the ZIP that holds the list. */
+  exportedAt: string | null;
 }
 
 /** Everything that the picked files state, before it is checked for completeness. */
 export interface Selection {
   shards: SelectedShard[];
   ownerHandles: string[];
-  exportedAt: string | null;
 }
 
 interface ReadContext {
@@ -91,8 +92,8 @@ async function readArchive(
   const archiveName = parseArchiveName(pickedFile.name);
   if (archiveName !== null) {
     selection.ownerHandles.push(archiveName.ownerHandle);
-    selection.exportedAt ??= archiveName.exportedAt;
   }
+  const exportedAt = archiveName?.exportedAt ?? null;
 
   for (const [index, { entry, role }] of entries.entries()) {
     const fileName = getBaseName(entry.name);
@@ -110,7 +111,7 @@ async function readArchive(
         slicer,
         scaleProgress(onEntryProgress, 0.5, 0.5),
       );
-      addParsedFile(context, parsed, { fileName, pickedFile, isFromArchive: true });
+      addParsedFile(context, parsed, { fileName, pickedFile, isFromArchive: true, exportedAt });
     });
   }
 }
@@ -135,7 +136,12 @@ async function readPickedFile(
   await context.slicer.yieldIfDue();
   if (role !== null) {
     const parsed = await parseFile(role, [bytes], context.slicer, onProgress);
-    addParsedFile(context, parsed, { fileName, pickedFile, isFromArchive: false });
+    addParsedFile(context, parsed, {
+      fileName,
+      pickedFile,
+      isFromArchive: false,
+      exportedAt: null,
+    });
   } else if (hasZipSignature(bytes) || /\.zip$/i.test(fileName)) {
     await readArchive(context, pickedFile, bytes, onProgress);
   }
@@ -151,7 +157,7 @@ export async function readSelection(
   files.forEach((file) => assertWithinLimits(file.name, file.size, listBytes));
 
   const context: ReadContext = {
-    selection: { shards: [], ownerHandles: [], exportedAt: null },
+    selection: { shards: [], ownerHandles: [] },
     slicer,
     totalBytes: listBytes,
     malformedFileError: null,

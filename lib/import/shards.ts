@@ -1,5 +1,6 @@
 import { createSetInSlices, filterInSlices, forEachBatch } from "@/lib/async/slicedArrays";
 import type { TimeSlicer } from "@/lib/async/timeSlicer";
+import { type DateRange, getDateRange } from "@/lib/relations/dateRange";
 import type { Relation } from "@/lib/relations/relation";
 
 import { ImportError } from "./errors";
@@ -7,12 +8,6 @@ import type { SelectedShard } from "./readSelection";
 
 /** Instagram starts a new followers file after this many records. */
 const FULL_SHARD_RECORD_COUNT = 10_000;
-
-/** In Unix seconds. */
-export interface DateRange {
-  oldest: number;
-  newest: number;
-}
 
 export interface MergedList {
   relations: Relation[];
@@ -60,39 +55,32 @@ async function assertSameHandles(
   }
 }
 
-async function getDateRange(
-  relations: readonly Relation[],
-  slicer: TimeSlicer,
-): Promise<DateRange | null> {
-  let oldest = Infinity;
-  let newest = -Infinity;
-  await forEachBatch(relations, slicer, (batch) => {
-    for (const { since } of batch) {
-      if (since !== null) {
-        oldest = since < oldest ? since : oldest;
-        newest = since > newest ? since : newest;
-      }
-    }
-  });
-  return oldest <= newest ? { oldest, newest } : null;
-}
-
 /** Joins the shards of one list. A repeated handle keeps its latest date, in any file order. */
 export async function mergeShards(
   shards: readonly SelectedShard[],
   slicer: TimeSlicer,
 ): Promise<MergedList> {
   const shardsByNumber = new Map<number, SelectedShard>();
-  const relationsByHandle = new Map<string, Relation>();
+  const handles = new Set<string>();
   const relations: Relation[] = [];
+  const repeatedDates = new Map<string, number>();
 
-  function addRelation(relation: Relation): void {
-    const existing = relationsByHandle.get(relation.handle);
-    if (existing === undefined) {
-      relationsByHandle.set(relation.handle, relation);
-      relations.push(relation);
-    } else if ((relation.since ?? 0) > (existing.since ?? 0)) {
-      existing.since = relation.since;
+  // Repeats are rare, so the common path costs one hash table operation.
+  function addRelations(batch: readonly Relation[]): void {
+    for (const relation of batch) {
+      const { handle, since } = relation;
+      if (handles.add(handle).size > relations.length) {
+        relations.push(relation);
+      } else if (since !== null && since > (repeatedDates.get(handle) ?? 0)) {
+        repeatedDates.set(handle, since);
+      }
+    }
+  }
+
+  function applyRepeatedDate(relation: Relation): void {
+    const since = repeatedDates.get(relation.handle);
+    if (since !== undefined && since > (relation.since ?? 0)) {
+      relation.since = since;
     }
   }
 
@@ -102,7 +90,10 @@ export async function mergeShards(
       await assertSameHandles(original, shard, slicer);
     }
     shardsByNumber.set(shard.shardNumber, shard);
-    await forEachBatch(shard.relations, slicer, (batch) => batch.forEach(addRelation));
+    await forEachBatch(shard.relations, slicer, addRelations);
+  }
+  if (repeatedDates.size > 0) {
+    await forEachBatch(relations, slicer, (batch) => batch.forEach(applyRepeatedDate));
   }
   return { relations, dateRange: await getDateRange(relations, slicer) };
 }

@@ -1,44 +1,34 @@
-import { createSetInSlices } from "@/lib/async/slicedArrays";
+import { createSetInSlices, filterInSlices } from "@/lib/async/slicedArrays";
 import type { TimeSlicer } from "@/lib/async/timeSlicer";
 
+import { type DateRange, TIME_ZONE_MARGIN_SECONDS } from "./dateRange";
 import type { Relation } from "./relation";
-import { filterRelations, getOldestDate, type SortedRelations } from "./sortedRelations";
-
-export interface ImportedFollowers {
-  followers: SortedRelations;
-  hasPartialDateRange: boolean;
-}
 
 export interface FollowerDiff {
-  gained: SortedRelations;
-  lost: SortedRelations;
+  gained: readonly Relation[];
+  lost: readonly Relation[];
 }
 
-/** The earliest follow date, in Unix seconds, from which the list is known to be complete. */
-function getCoverageStart({ followers, hasPartialDateRange }: ImportedFollowers): number {
-  return hasPartialDateRange ? (getOldestDate(followers) ?? Infinity) : -Infinity;
-}
-
-/** The followers of `source` that `other` lacks although its date range covers them. */
-async function findMissingFollowers(
-  source: ImportedFollowers,
-  other: ImportedFollowers,
+/** Resolves to the followers of `source` that `other` lacks. */
+export async function findMissingFollowers(
+  source: readonly Relation[],
+  other: readonly Relation[],
   slicer: TimeSlicer,
-): Promise<SortedRelations> {
-  const coverageStart = getCoverageStart(other);
-  const otherHandles = await createSetInSlices(other.followers.byName, slicer, (row) => row.handle);
-  const isMissing = ({ handle, since }: Relation): boolean =>
-    !otherHandles.has(handle) && (since ?? -Infinity) >= coverageStart;
-  return filterRelations(source.followers, slicer, isMissing);
+): Promise<Relation[]> {
+  const otherHandles = await createSetInSlices(other, slicer, (row) => row.handle);
+  return filterInSlices(source, slicer, (row) => !otherHandles.has(row.handle));
 }
 
-export async function diffFollowers(
-  previous: ImportedFollowers,
-  current: ImportedFollowers,
+/** Resolves to the followers that an export lacks although its date range covers them. */
+export async function selectCoveredFollowers(
+  source: { missingFollowers: readonly Relation[]; followerRange: DateRange | null },
+  isPartial: boolean,
   slicer: TimeSlicer,
-): Promise<FollowerDiff> {
-  return {
-    gained: await findMissingFollowers(current, previous, slicer),
-    lost: await findMissingFollowers(previous, current, slicer),
-  };
+): Promise<readonly Relation[]> {
+  if (!isPartial) {
+    return source.missingFollowers;
+  }
+  const coverageStart = (source.followerRange?.oldest ?? Infinity) + TIME_ZONE_MARGIN_SECONDS;
+  const isCovered = ({ since }: Relation): boolean => since !== null && since >= coverageStart;
+  return filterInSlices(source.missingFollowers, slicer, isCovered);
 }

@@ -12,5 +12,6 @@ export interface ExportedRelations {
   following: Relation[];
   /** The ISO instant of the export date in the ZIP name, if there is one. */
   exportedAt: string | null;
+  /** Older followers may be missing, because of a limited date range or a missing last shard. */
   hasPartialDateRange: boolean;
 }

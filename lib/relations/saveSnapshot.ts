@@ -1,29 +1,23 @@
-import { createSetInSlices, filterInSlices } from "@/lib/async/slicedArrays";
+import { fromUnixTime } from "date-fns/fromUnixTime";
+
 import { createTimeSlicer, type TimeSlicer } from "@/lib/async/timeSlicer";
-import { reportError } from "@/lib/errors/reportError";
 import { findProfile } from "@/lib/profiles/profileRules";
 import type { OwnerData } from "@/lib/storage/ownerData";
 import type { OwnerScope } from "@/lib/storage/ownerScope";
 import type { Transaction } from "@/lib/storage/transaction";
 
-import { diffFollowers } from "./followerDiff";
-import type { Snapshot, SnapshotDiff } from "./records";
+import { compareWithSnapshot, type ExportComparison } from "./exportComparison";
+import type { ImportCount, Snapshot, SnapshotDiff } from "./records";
 import type { ExportedRelations } from "./relation";
-import { findSnapshot, findSnapshotDiff, getCaptureTime } from "./snapshotRules";
-import { type SortedRelations, sortRelations } from "./sortedRelations";
-import { readStoredHandles, readStoredList, writeStoredList } from "./storedList";
+import { findSnapshotDiff, getCaptureTime } from "./snapshotRules";
+import { sortRelations } from "./sortedRelations";
+import { writeStoredList } from "./storedList";
 
-/** A new import is the remedy for an unreadable snapshot, so it must not fail because of one. */
-function ignoreUnreadableSnapshot(error: unknown): null {
-  reportError(error);
-  return null;
-}
-
-/** Positive when `current` was exported later, and 0 when an export date is unknown. */
-function compareExportDates(previous: Snapshot, current: Snapshot): number {
-  return previous.exportedAt === null || current.exportedAt === null
-    ? 0
-    : Date.parse(current.exportedAt) - Date.parse(previous.exportedAt);
+/** Dated by its import time, an older export would pass for the latest one in the trend. */
+function estimateExportDate(comparison: ExportComparison | null): string | null {
+  return comparison?.isOlder && comparison.dateRange !== null
+    ? fromUnixTime(comparison.dateRange.newest).toISOString()
+    : null;
 }
 
 /** Resolves to the diff that belongs to `snapshot`, if there can be one. */
@@ -31,29 +25,16 @@ async function writeSnapshotDiff(
   { store, services }: OwnerScope,
   transaction: Transaction,
   snapshot: Snapshot,
-  followers: SortedRelations,
+  comparison: ExportComparison | null,
   slicer: TimeSlicer,
 ): Promise<SnapshotDiff | undefined> {
-  const previous = findSnapshot(store.getState(), snapshot.profileId);
   // Against a later export, new followers would be reported as lost and lost ones as new.
-  if (previous === undefined || compareExportDates(previous, snapshot) < 0) {
+  if (comparison === null || comparison.isOlder) {
     return undefined;
   }
-  const previousFollowers = await readStoredList(store.readBlob, previous.followers, slicer).catch(
-    ignoreUnreadableSnapshot,
-  );
-  if (previousFollowers === null) {
-    return undefined;
-  }
-  const { gained, lost } = await diffFollowers(
-    { followers: previousFollowers, hasPartialDateRange: previous.hasPartialDateRange },
-    { followers, hasPartialDateRange: snapshot.hasPartialDateRange },
-    slicer,
-  );
+  const { previous, diff, isRepeated, isPartial, isPreviousPartial } = comparison;
   const previousDiff = findSnapshotDiff(store.getState(), snapshot.profileId);
-  const isSameExport =
-    gained.byName.length + lost.byName.length === 0 && compareExportDates(previous, snapshot) === 0;
-  if (isSameExport && previousDiff !== undefined) {
+  if (isRepeated && previousDiff !== undefined) {
     return previousDiff;
   }
   return {
@@ -61,15 +42,46 @@ async function writeSnapshotDiff(
     profileId: snapshot.profileId,
     startsAt: getCaptureTime(previous),
     endsAt: getCaptureTime(snapshot),
-    hasPartialDateRange: previous.hasPartialDateRange || snapshot.hasPartialDateRange,
-    gained: await writeStoredList(transaction, gained, slicer),
-    lost: await writeStoredList(transaction, lost, slicer),
+    hasPartialDateRange: isPreviousPartial || isPartial,
+    gained: await writeStoredList(transaction, await sortRelations(diff.gained, slicer), slicer),
+    lost: await writeStoredList(transaction, await sortRelations(diff.lost, slicer), slicer),
   };
+}
+
+/** An export has one record, however often it is imported. */
+function addImportCount(
+  importCounts: readonly ImportCount[],
+  snapshot: Snapshot,
+  comparison: ExportComparison | null,
+): ImportCount[] {
+  const { profileId, hasPartialDateRange } = snapshot;
+  const followerCount = snapshot.followers.count;
+  const followingCount = snapshot.following.count;
+  const hasSameCounts = (record: ImportCount): boolean =>
+    record.profileId === profileId &&
+    record.followerCount === followerCount &&
+    record.followingCount === followingCount;
+  const lastRecord = importCounts.filter((record) => record.profileId === profileId).at(-1);
+  const capturedAt =
+    comparison?.isRepeated && !comparison.isOlder && lastRecord && hasSameCounts(lastRecord)
+      ? lastRecord.capturedAt
+      : getCaptureTime(snapshot);
+  const otherRecords = importCounts
+    .filter((record) => !(hasSameCounts(record) && record.capturedAt === capturedAt))
+    .map((record) =>
+      record === lastRecord && comparison?.isPreviousPartial && !comparison.isOlder
+        ? { ...record, hasPartialDateRange: true }
+        : record,
+    );
+  return [
+    ...otherRecords,
+    { profileId, capturedAt, followerCount, followingCount, hasPartialDateRange },
+  ];
 }
 
 /** Keep marks stay. Everything that describes the previous lists is removed. */
 function withSnapshot(data: OwnerData, snapshot: Snapshot, diff?: SnapshotDiff): OwnerData {
-  const { profileId, importedAt, hasPartialDateRange } = snapshot;
+  const { profileId, importedAt } = snapshot;
   const isOfOtherProfile = (record: { profileId: string }): boolean =>
     record.profileId !== profileId;
   const counts = {
@@ -83,10 +95,6 @@ function withSnapshot(data: OwnerData, snapshot: Snapshot, diff?: SnapshotDiff):
     ),
     snapshots: [...data.snapshots.filter(isOfOtherProfile), snapshot],
     snapshotDiffs: [...data.snapshotDiffs.filter(isOfOtherProfile), ...(diff ? [diff] : [])],
-    importCounts: [
-      ...data.importCounts,
-      { profileId, capturedAt: getCaptureTime(snapshot), ...counts, hasPartialDateRange },
-    ],
     pendingActions: data.pendingActions.filter(isOfOtherProfile),
     followQuestions: data.followQuestions.filter(isOfOtherProfile),
     reviewSteps: data.reviewSteps.filter(isOfOtherProfile),
@@ -107,41 +115,18 @@ export async function saveSnapshot(
     if (findProfile(data, profileId) === undefined) {
       throw new Error(`Cannot save a snapshot: no profile has profileId "${profileId}"`);
     }
+    const comparison = await compareWithSnapshot(scope.store, profileId, relations, slicer);
     const snapshot: Snapshot = {
       id: scope.services.createId(),
       profileId,
       importedAt: scope.services.clock.now().toISOString(),
-      exportedAt: relations.exportedAt,
-      hasPartialDateRange: relations.hasPartialDateRange,
+      exportedAt: relations.exportedAt ?? estimateExportDate(comparison),
+      hasPartialDateRange: comparison?.isPartial ?? relations.hasPartialDateRange,
       followers: await writeStoredList(transaction, followers, slicer),
       following: await writeStoredList(transaction, following, slicer),
     };
-    const diff = await writeSnapshotDiff(scope, transaction, snapshot, followers, slicer);
-    return withSnapshot(data, snapshot, diff);
+    const diff = await writeSnapshotDiff(scope, transaction, snapshot, comparison, slicer);
+    const importCounts = addImportCount(data.importCounts, snapshot, comparison);
+    return withSnapshot({ ...data, importCounts }, snapshot, diff);
   });
-}
-
-/**
- * Counts the stored followers that `relations` still contains. Resolves to null when the profile
- * has no readable snapshot.
- */
-export async function countRetainedFollowers(
-  { store }: OwnerScope,
-  profileId: string,
-  relations: Pick<ExportedRelations, "followers">,
-): Promise<{ previousCount: number; retainedCount: number } | null> {
-  const snapshot = findSnapshot(store.getState(), profileId);
-  if (snapshot === undefined) {
-    return null;
-  }
-  const previousHandles = await readStoredHandles(store.readBlob, snapshot.followers).catch(
-    ignoreUnreadableSnapshot,
-  );
-  if (previousHandles === null) {
-    return null;
-  }
-  const slicer = createTimeSlicer();
-  const handles = await createSetInSlices(relations.followers, slicer, (row) => row.handle);
-  const retained = await filterInSlices(previousHandles, slicer, (handle) => handles.has(handle));
-  return { previousCount: previousHandles.length, retainedCount: retained.length };
 }

@@ -1,4 +1,4 @@
-import { filterInSlices, forEachBatch, mapInSlices, sortInSlices } from "@/lib/async/slicedArrays";
+import { forEachBatch, mapInSlices, sortInSlices } from "@/lib/async/slicedArrays";
 import type { TimeSlicer } from "@/lib/async/timeSlicer";
 
 import type { Relation } from "./relation";
@@ -90,21 +90,4 @@ export async function sortRelations(
     byName,
     dateOrder: await mapInSlices(entriesByDate, slicer, (entry) => entry.nameIndex),
   };
-}
-
-export async function filterRelations(
-  relations: SortedRelations,
-  slicer: TimeSlicer,
-  isIncluded: RelationPredicate,
-): Promise<SortedRelations> {
-  const byName: Relation[] = [];
-  const newIndexes = await mapInSlices(relations.byName, slicer, (relation) =>
-    isIncluded(relation) ? byName.push(relation) - 1 : -1,
-  );
-  const indexes = await mapInSlices(
-    relations.dateOrder,
-    slicer,
-    (index) => newIndexes[index] ?? -1,
-  );
-  return { byName, dateOrder: await filterInSlices(indexes, slicer, (index) => index !== -1) };
 }

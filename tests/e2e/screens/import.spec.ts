@@ -55,6 +55,13 @@ defineScreenState("import-preview-warnings", async (app) => {
   await expect(app.getText(app.t("importing.warnings.partial_date_range.title"))).toBeVisible();
 });
 
+defineScreenState("lists-partial", async (app) => {
+  await openImport(app);
+  await chooseExportFiles(app, generateListFiles(generateLists(10_000, 427)));
+  await getConfirmButton(app).click();
+  await expect(app.getText(app.t("lists.partialRange.message"))).toBeVisible();
+});
+
 defineScreenState("import-missing-list", async (app) => {
   await openImport(app);
   await chooseExportFiles(app, LIST_FILES.slice(0, 1));
@@ -71,6 +78,15 @@ defineScreenState("import-mismatch", async (app) => {
   await openImport(app);
   await chooseExportFiles(app, [createExportArchive(LIST_FILES, { ownerHandle: "clay_and_kiln" })]);
   await expect(app.getText(app.t("importing.mismatch.title"))).toBeVisible();
+});
+
+defineScreenState("import-different-dates", async (app) => {
+  const ownerHandle = await openImport(app);
+  const archives = ["2026-12-01", "2027-01-10"].map((exportDate) =>
+    createExportArchive(LIST_FILES, { ownerHandle, exportDate }),
+  );
+  await chooseExportFiles(app, archives);
+  await expect(app.getText(app.t("importing.errors.differentDates"))).toBeVisible();
 });
 
 defineScreenState("import-too-large", async (app) => {

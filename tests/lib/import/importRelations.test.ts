@@ -120,6 +120,18 @@ describe("shards", () => {
     });
   });
 
+  test.each([
+    "followers_2 - Kopie.json",
+    "followers_2 copy.json",
+    "followers_2_copy.json",
+    "followers_2のコピー.json",
+    "Copia de followers_2.json",
+  ])("a copy named %s is the second shard", async (name) => {
+    const [first, second, following] = createListFiles(["a", "b"], [], { shardSize: 1 });
+
+    expect((await inspectFiles([first, { ...second, name }, following])).followers).toHaveLength(2);
+  });
+
   test("a sharded following list is joined", async () => {
     const shards = ["x", "y"].map((handle, index) =>
       createFile(`following_${index + 1}.json`, [createRecord(handle)]),
@@ -169,14 +181,16 @@ describe("the owner", () => {
     });
   });
 
-  test.each(["Archive.zip", "instagram-export-2026-12-14.zip", "backup_20239999.zip"])(
-    "is not read from the name %s",
-    async (name) => {
-      expect((await importFiles([{ ...createExportArchive(LIST_FILES), name }])).outcome).toBe(
-        "ok",
-      );
-    },
-  );
+  test.each([
+    "Archive.zip",
+    "instagram-export-2026-12-14.zip",
+    "backup_20239999.zip",
+    "instagram_20270110.zip",
+    "export_20270110.zip",
+    "backup_20270110.zip",
+  ])("is not read from the name %s", async (name) => {
+    expect((await importFiles([{ ...createExportArchive(LIST_FILES), name }])).outcome).toBe("ok");
+  });
 
   test.each([
     "Username",
@@ -219,6 +233,26 @@ describe("dates", () => {
     expect(actual).toMatchObject({
       relations: { exportedAt: new Date(2026, 11, 14).toISOString() },
     });
+  });
+
+  test("a ZIP without lists does not set the export date", async () => {
+    const actual = await importFiles([
+      createExportArchive([createFile("media/photo.jpg", "JPEG")], { exportDate: "2026-10-01" }),
+      createExportArchive(LIST_FILES, { exportDate: "2026-12-14" }),
+    ]);
+
+    expect(actual).toMatchObject({
+      relations: { exportedAt: new Date(2026, 11, 14).toISOString() },
+    });
+  });
+
+  test("lists from ZIPs with different dates are refused", async () => {
+    const actual = await importFiles([
+      createExportArchive([FOLLOWERS_FILE], { exportDate: "2026-10-01" }),
+      createExportArchive([FOLLOWING_FILE], { exportDate: "2026-12-14" }),
+    ]);
+
+    expect(actual).toMatchObject({ failure: { code: "conflicting_lists", fileName: null } });
   });
 
   test("the date range spans both lists and ignores unknown dates", async () => {

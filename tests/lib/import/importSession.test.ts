@@ -22,6 +22,7 @@ async function startSession({
   const session = createImportSession(scope);
   return {
     ...session,
+    profile,
     getState: session.store.getState,
     addFiles: (...files: ExportFile[]) => session.addFiles(profile, pickFiles(files)),
   };
@@ -78,6 +79,24 @@ describe("an incomplete selection", () => {
     expect(session.getState()).toMatchObject({
       failure: { code: "conflicting_lists" },
       incompleteSelection: null,
+    });
+  });
+
+  test.each([
+    { retry: "another profile", profileChange: { id: "other" }, expected: ["z"] },
+    { retry: "a changed handle", profileChange: {}, expected: ["b", "z"] },
+  ])("gives the followers $expected on a retry for $retry", async ({ profileChange, expected }) => {
+    const [, secondShard] = createListFiles(["a", "b"], [], { shardSize: 1 });
+    const session = await startSession();
+    await session.addFiles(secondShard);
+    await session.addFiles(
+      createExportArchive(createListFiles(["z"], []), { ownerHandle: "shop" }),
+    );
+
+    await session.retryImport({ ...session.profile, handle: "shop", ...profileChange });
+
+    expect(session.getState()).toMatchObject({
+      preview: { relations: { followers: expected.map((handle) => ({ handle })) } },
     });
   });
 

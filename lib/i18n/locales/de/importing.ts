@@ -137,6 +137,8 @@ export const importing = {
       message:
         "Du hast zwei verschiedene Fassungen von {{fileName}} gewählt. Wähle nur die Dateien deines neuesten Exports.",
     },
+    differentDates:
+      "Diese ZIP-Dateien stammen von verschiedenen Tagen. Wähle nur die Dateien deines neuesten Exports.",
     noLists: {
       title: "Keine Listen in diesem Export",
       message:

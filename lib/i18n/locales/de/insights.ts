@@ -30,7 +30,7 @@ export const insights = {
     title: "Follower pro Import",
     first:
       "Das ist dein erster Import. Importiere in ein paar Wochen erneut, um den Verlauf zu sehen.",
-    partial: "{{date}} (begrenzter Zeitraum)",
+    partial: "{{date}} (unvollständig)",
   },
   changes: {
     title: "Änderungen",
@@ -40,7 +40,7 @@ export const insights = {
     lostNote: "Ein umbenanntes oder deaktiviertes Konto sieht genauso aus wie ein Entfolgen.",
     gainedNote: "Ein umbenanntes oder reaktiviertes Konto sieht aus wie ein neuer Follower.",
     partialRange:
-      "Ein Export hatte einen begrenzten Zeitraum. Verglichen wird nur die Zeit, die beide abdecken.",
+      "In einem Export fehlen ältere Follower. Verglichen wird nur die Zeit, die beide abdecken.",
     followedOn: "Gefolgt am {{date}}",
     none: {
       lost: "Niemand ist gegangen",

@@ -55,7 +55,8 @@ export const lists = {
   },
   partialRange: {
     title: "Ältere Follower fehlen womöglich",
-    message: "Manche Nicht-Follower folgen dir vielleicht. Exportiere erneut mit „Gesamte Zeit“.",
+    message:
+      "Manche Nicht-Follower folgen dir vielleicht. Importiere alle Dateien eines Exports mit „Gesamte Zeit“.",
   },
   options: {
     sortTitle: "Sortieren nach",

@@ -133,6 +133,7 @@ export const importing = {
       message:
         "You chose two different versions of {{fileName}}. Choose only the files of your latest export.",
     },
+    differentDates: "These ZIPs have different dates. Choose only the files of your latest export.",
     noLists: {
       title: "No lists in this export",
       message:

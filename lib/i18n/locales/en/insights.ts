@@ -28,7 +28,7 @@ export const insights = {
   imports: {
     title: "Followers per import",
     first: "This is your first import. Import again in a few weeks to see the trend.",
-    partial: "{{date}} (limited date range)",
+    partial: "{{date}} (incomplete)",
   },
   changes: {
     title: "Changes",
@@ -37,8 +37,7 @@ export const insights = {
     gained: "New followers",
     lostNote: "Someone who renamed or deactivated their account looks the same as an unfollow.",
     gainedNote: "Someone who renamed or reactivated their account looks like a new follower.",
-    partialRange:
-      "One export had a limited date range, so only the time that both cover is compared.",
+    partialRange: "One export lacks older followers, so only the time that both cover is compared.",
     followedOn: "Followed you {{date}}",
     none: {
       lost: "No one has left",

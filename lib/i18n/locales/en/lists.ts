@@ -54,7 +54,7 @@ export const lists = {
   },
   partialRange: {
     title: "Older followers may be missing",
-    message: "Some Non Followers may follow you. Export again with the date range “All time”.",
+    message: "Some Non Followers may follow you. Import all files of an “All time” export.",
   },
   options: {
     sortTitle: "Sort by",

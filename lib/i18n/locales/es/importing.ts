@@ -135,6 +135,8 @@ export const importing = {
       message:
         "Elegiste dos versiones distintas de {{fileName}}. Elige solo los archivos de tu última exportación.",
     },
+    differentDates:
+      "Estos ZIP tienen fechas distintas. Elige solo los archivos de tu última exportación.",
     noLists: {
       title: "Esta exportación no tiene listas",
       message:

@@ -31,7 +31,7 @@ export const insights = {
   imports: {
     title: "Seguidores por importación",
     first: "Es tu primera importación. Vuelve a importar en unas semanas para ver la tendencia.",
-    partial: "{{date}} (intervalo limitado)",
+    partial: "{{date}} (incompleta)",
   },
   changes: {
     title: "Cambios",
@@ -42,7 +42,7 @@ export const insights = {
       "Quien cambió de nombre o desactivó su cuenta se ve igual que quien dejó de seguirte.",
     gainedNote: "Quien cambió de nombre o reactivó su cuenta se ve como un seguidor nuevo.",
     partialRange:
-      "Una exportación tenía un intervalo limitado, así que solo se compara el periodo que cubren ambas.",
+      "A una exportación le faltan seguidores antiguos, así que solo se compara el periodo que cubren ambas.",
     followedOn: "Te siguió el {{date}}",
     none: {
       lost: "Nadie se ha ido",

@@ -57,7 +57,7 @@ export const lists = {
   partialRange: {
     title: "Pueden faltar seguidores antiguos",
     message:
-      "Algunos de «No te siguen» podrían seguirte. Exporta de nuevo con el intervalo «Desde el principio».",
+      "Algunos de «No te siguen» podrían seguirte. Importa todos los archivos de una exportación «Desde el principio».",
   },
   options: {
     sortTitle: "Ordenar por",

@@ -135,6 +135,8 @@ export const importing = {
       message:
         "Vous avez choisi deux versions différentes de {{fileName}}. Choisissez seulement les fichiers de votre dernier export.",
     },
+    differentDates:
+      "Ces ZIP ont des dates différentes. Choisissez seulement les fichiers de votre dernier export.",
     noLists: {
       title: "Aucune liste dans cet export",
       message:

@@ -32,7 +32,7 @@ export const insights = {
     title: "Abonnés par import",
     first:
       "C’est votre premier import. Importez à nouveau dans quelques semaines pour voir la tendance.",
-    partial: "{{date}} (période limitée)",
+    partial: "{{date}} (incomplet)",
   },
   changes: {
     title: "Changements",
@@ -42,7 +42,7 @@ export const insights = {
     lostNote: "Un compte renommé ou désactivé ne se distingue pas d’un désabonnement.",
     gainedNote: "Un compte renommé ou réactivé apparaît comme un nouvel abonné.",
     partialRange:
-      "Un export avait une période limitée : seule la période commune aux deux est comparée.",
+      "Il manque d’anciens abonnés dans un export : seule la période commune aux deux est comparée.",
     followedOn: "Abonné le {{date}}",
     none: {
       lost: "Personne n’est parti",

@@ -58,7 +58,7 @@ export const lists = {
   partialRange: {
     title: "Il manque peut-être d’anciens abonnés",
     message:
-      "Certains non-abonnés vous suivent peut-être. Exportez à nouveau avec la période « Depuis le début ».",
+      "Certains non-abonnés vous suivent peut-être. Importez tous les fichiers d’un export « Depuis le début ».",
   },
   options: {
     sortTitle: "Trier par",

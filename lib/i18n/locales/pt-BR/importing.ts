@@ -134,6 +134,8 @@ export const importing = {
       message:
         "Você escolheu duas versões diferentes de {{fileName}}. Escolha só os arquivos da sua última exportação.",
     },
+    differentDates:
+      "Estes ZIPs têm datas diferentes. Escolha só os arquivos da sua última exportação.",
     noLists: {
       title: "Esta exportação não tem listas",
       message:

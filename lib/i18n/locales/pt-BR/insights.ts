@@ -31,7 +31,7 @@ export const insights = {
     title: "Seguidores por importação",
     first:
       "Esta é sua primeira importação. Importe de novo em algumas semanas para ver a tendência.",
-    partial: "{{date}} (período limitado)",
+    partial: "{{date}} (incompleta)",
   },
   changes: {
     title: "Mudanças",
@@ -41,7 +41,7 @@ export const insights = {
     lostNote: "Quem mudou de nome ou desativou a conta aparece igual a quem deixou de seguir.",
     gainedNote: "Quem mudou de nome ou reativou a conta aparece como novo seguidor.",
     partialRange:
-      "Uma exportação tinha período limitado, então só o período que as duas cobrem é comparado.",
+      "Faltam seguidores antigos em uma exportação, então só o período que as duas cobrem é comparado.",
     followedOn: "Seguiu em {{date}}",
     none: {
       lost: "Ninguém saiu",

@@ -58,7 +58,7 @@ export const lists = {
   partialRange: {
     title: "Podem faltar seguidores antigos",
     message:
-      "Alguns em “Não seguem” podem seguir você. Exporte de novo com o período “Desde o início”.",
+      "Alguns em “Não seguem” podem seguir você. Importe todos os arquivos de uma exportação “Desde o início”.",
   },
   options: {
     sortTitle: "Ordenar por",
