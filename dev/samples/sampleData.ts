@@ -11,6 +11,8 @@ export interface SampleOptions {
   profileCount?: number;
   /** Gives the first profile a 30-character handle and seven-digit counts. */
   hasExtremeValues?: boolean;
+  /** Replaces the number of fans of the first profile, which then has one import. */
+  firstFanCount?: number;
   /** Defaults to true. */
   hasRelations?: boolean;
   /** Defaults to true. */

@@ -110,9 +110,17 @@ function setExtremeCounts(scope: OwnerScope, profileId: string): Promise<void> {
 export async function loadSampleRelations(
   scope: OwnerScope,
   profileIds: string[],
-  { hasExtremeValues = false }: { hasExtremeValues?: boolean },
+  {
+    hasExtremeValues = false,
+    firstFanCount,
+  }: { hasExtremeValues?: boolean; firstFanCount?: number },
 ): Promise<void> {
-  for (const [index, audience] of AUDIENCES.entries()) {
+  const audiences = AUDIENCES.map((audience, index) =>
+    index === 0 && firstFanCount !== undefined
+      ? { ...audience, fanCount: firstFanCount, hasHistory: false }
+      : audience,
+  );
+  for (const [index, audience] of audiences.entries()) {
     const profileId = profileIds[index];
     if (profileId === undefined) {
       return;

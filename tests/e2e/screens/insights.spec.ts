@@ -65,3 +65,8 @@ defineScreenState("person-search-empty", async (app) => {
   await app.launchSignedIn("/search", SAMPLES);
   await expect(app.getText(app.t("insights.search.startTitle"))).toBeVisible();
 });
+
+defineScreenState("insights-million", async (app) => {
+  await app.launchSignedIn("/insights/:profileId", { ...SAMPLES, firstFanCount: 1_234_567 });
+  await expect(app.getText(app.t("insights.followBack.title"))).toBeVisible();
+});

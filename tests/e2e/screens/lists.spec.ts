@@ -101,3 +101,8 @@ defineScreenState("profile-action-confirm", async (app) => {
   await visitInstagram(app);
   await expect(app.getButton(app.t("lists.question.yes"))).toBeVisible();
 });
+
+defineScreenState("lists-million", async (app) => {
+  await app.launchSignedIn("/lists", { ...SAMPLES, firstFanCount: 1_234_567 });
+  await expect(getRowButton(app, "follow").first()).toBeVisible();
+});
