@@ -2,19 +2,18 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
 const SHIPPED_FILES = ["index.ts", "app/**", "components/**", "lib/**"];
-const SOURCE_FILES = ["**/*.ts", "**/*.mts", "**/*.tsx"];
+const SOURCE_FILES = ["**/*.ts", "**/*.tsx"];
 
 module.exports = defineConfig([
-  globalIgnores(["dist", "test-results", "**/.expo", "lib/api/schema.gen.ts"]),
+  globalIgnores(["**/dist", "test-results", "**/.expo", "lib/api/schema.gen.ts"]),
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: true } },
+    settings: { "import/resolver": { typescript: true }, "import/internal-regex": "^@/" },
     rules: {
       "import/order": [
         "error",
         {
           groups: [["builtin", "external"], "internal", ["parent", "sibling", "index"]],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },

@@ -1,7 +1,8 @@
-import { registerBackgroundSnooze } from "@/lib/queue/backgroundSnooze";
-import { registerApp } from "@/lib/registerApp";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
+
+import { registerBackgroundSnooze } from "@/lib/queue/backgroundSnooze";
+import { registerApp } from "@/lib/registerApp";
 
 import { getDevUrl } from "./ports";
 

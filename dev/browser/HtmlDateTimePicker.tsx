@@ -1,8 +1,9 @@
-import type { DateTimePickerProps } from "@/lib/services/photoServices";
 import { format } from "date-fns/format";
 import { isValid } from "date-fns/isValid";
 import { parse } from "date-fns/parse";
 import type { ReactNode } from "react";
+
+import type { DateTimePickerProps } from "@/lib/services/photoServices";
 
 const INPUT_PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
 

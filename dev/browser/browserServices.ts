@@ -1,4 +1,3 @@
-import type { PickedFile } from "@/lib/services/documentPicker";
 import { del, entries, set } from "idb-keyval";
 
 import { createFakeDisk } from "@/dev/fakes/disk";
@@ -6,6 +5,7 @@ import { createFakeServices, type FakeServices } from "@/dev/fakes/services";
 import type { SharedFile } from "@/dev/fakes/sharing";
 import { createFakeClock } from "@/dev/fakes/system";
 import { getDevUrl } from "@/dev/ports";
+import type { PickedFile } from "@/lib/services/documentPicker";
 
 import { canvasImageProcessor } from "./canvasImageProcessor";
 import { chooseFiles } from "./chooseFiles";

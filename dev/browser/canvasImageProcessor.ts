@@ -1,6 +1,5 @@
-import type { ImageFile, ImageProcessor, Rectangle, Size } from "@/lib/services/photoServices";
-
 import { getDownscaledSize } from "@/dev/fakes/imageProcessor";
+import type { ImageFile, ImageProcessor, Rectangle, Size } from "@/lib/services/photoServices";
 
 /** The browser applies the EXIF orientation while it decodes. */
 async function decodeImage(uri: string): Promise<ImageBitmap> {

@@ -1,10 +1,9 @@
-import { createSessionStore } from "@/lib/auth/sessionStore";
-import type { OwnerScope } from "@/lib/storage/ownerScope";
-
 import type { FakeServices } from "@/dev/fakes/services";
 import { getDevUrl } from "@/dev/ports";
 import { loadSampleData, type SampleOptions } from "@/dev/samples/sampleData";
 import { createTestSession } from "@/dev/testLogin";
+import { createSessionStore } from "@/lib/auth/sessionStore";
+import type { OwnerScope } from "@/lib/storage/ownerScope";
 
 import { CLOCK_OFFSET_KEY } from "./browserServices";
 

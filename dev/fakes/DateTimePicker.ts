@@ -1,5 +1,6 @@
-import type { DateTimePickerProps } from "@/lib/services/photoServices";
 import { createElement, type ReactNode } from "react";
+
+import type { DateTimePickerProps } from "@/lib/services/photoServices";
 
 /**
  * A test selects a value with `fireEvent(screen.getByLabelText(label), "change", date)`. The host

@@ -1,8 +1,9 @@
 // Writes lists as Instagram does, for tests and benchmarks. It shares no code with the importer.
 
+import { zipSync } from "fflate";
+
 import type { ListKind } from "@/lib/import/listContent";
 import type { Relation } from "@/lib/relations/relation";
-import { zipSync } from "fflate";
 
 import { createSampleHandle } from "./sampleHandles";
 

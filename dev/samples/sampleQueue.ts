@@ -1,12 +1,13 @@
-import type { QueuedPost } from "@/lib/queue/records";
-import type { OwnerScope } from "@/lib/storage/ownerScope";
-import type { Transaction } from "@/lib/storage/transaction";
 import { addDays } from "date-fns/addDays";
 import { addHours } from "date-fns/addHours";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfHour } from "date-fns/startOfHour";
 import { subMinutes } from "date-fns/subMinutes";
+
+import type { QueuedPost } from "@/lib/queue/records";
+import type { OwnerScope } from "@/lib/storage/ownerScope";
+import type { Transaction } from "@/lib/storage/transaction";
 
 import { loadSamplePhoto, SAMPLE_CAPTIONS, SAMPLE_PHOTO_SIZE } from "./samplePhotos";
 

@@ -1,8 +1,9 @@
+import { getUnixTime, subDays } from "date-fns";
+import { secondsInDay } from "date-fns/constants";
+
 import type { ExportedRelations, Relation } from "@/lib/relations/relation";
 import { saveSnapshot } from "@/lib/relations/saveSnapshot";
 import type { OwnerScope } from "@/lib/storage/ownerScope";
-import { getUnixTime, subDays } from "date-fns";
-import { secondsInDay } from "date-fns/constants";
 
 import { createSampleHandle } from "./sampleHandles";
 

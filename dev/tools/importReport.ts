@@ -1,9 +1,10 @@
+import { readFile, stat } from "node:fs/promises";
+import path from "node:path";
+
 import type { ImportFailure } from "@/lib/import/errors";
 import type { ImportResult, ImportWarning } from "@/lib/import/importRelations";
 import type { Relation } from "@/lib/relations/relation";
 import type { PickedFile } from "@/lib/services/documentPicker";
-import { readFile, stat } from "node:fs/promises";
-import path from "node:path";
 
 interface ReportRow {
   handle: string;

@@ -1,8 +1,9 @@
 // Prints what the app's importer reads from the given files, as JSON.
-import { importRelations } from "@/lib/import/importRelations";
-import { normalizeHandle } from "@/lib/profiles/handle";
 import path from "node:path";
 import { parseArgs } from "node:util";
+
+import { importRelations } from "@/lib/import/importRelations";
+import { normalizeHandle } from "@/lib/profiles/handle";
 
 import { createImportReport, openPickedFile } from "./importReport";
 

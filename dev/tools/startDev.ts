@@ -1,4 +1,3 @@
-import { concurrently } from "concurrently";
 import which from "which";
 
 import { getDevPorts } from "../ports";
@@ -29,11 +28,13 @@ async function startDev(): Promise<void> {
   Sign-in codes      http://localhost:${ports.inbox}
 `);
 
+  // concurrently fails when tsx converts it to CommonJS, which a static import here would cause.
+  const { concurrently } = await import("concurrently");
   const { result } = concurrently(
     [
       getInboxCommand(ports),
       getServerCommand(ports, databaseUrl, ""),
-      // NativeWind resolves its paths from the working directory. Expo needs the terminal for its QR code.
+      // NativeWind resolves paths from the working directory. The QR code needs the raw terminal.
       { name: "app", command: `expo start --go --port ${ports.app}`, cwd: "dev", raw: true },
     ],
     { killOthersOn: ["failure", "success"] },
