@@ -39,7 +39,10 @@ module.exports = defineConfig([
             { target: ".", from: ["./dev", "./tests", "./benchmarks"] },
             { target: "./lib", from: ["./app", "./components"] },
             { target: "./components", from: "./app" },
-            { target: ["./app", "./components", "./lib/!(device)/**"], from: "./lib/device" },
+            {
+              target: ["./app", "./components", "./lib/!(device)/**", "./lib/*.tsx"],
+              from: "./lib/device",
+            },
           ],
         },
       ],

@@ -1,4 +1,5 @@
-const SLICE_DURATION_MS = 12;
+/** Leaves the rest of a frame for rendering. */
+const DEFAULT_SLICE_DURATION_MS = 12;
 
 export interface TimeSlicer {
   /**
@@ -8,12 +9,15 @@ export interface TimeSlicer {
   yieldIfDue(): Promise<void>;
 }
 
-/** Divides a long computation on the JavaScript thread into slices of about one frame. */
-export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
+/** Divides a long computation on the JavaScript thread into slices. */
+export function createTimeSlicer(
+  signal?: AbortSignal,
+  sliceDurationMs = DEFAULT_SLICE_DURATION_MS,
+): TimeSlicer {
   let sliceStart = performance.now();
   return {
     async yieldIfDue() {
-      if (performance.now() - sliceStart >= SLICE_DURATION_MS) {
+      if (performance.now() - sliceStart >= sliceDurationMs) {
         // React Native's setImmediate is a microtask, so only a timer releases the thread.
         await new Promise((resolve) => setTimeout(resolve, 0));
         sliceStart = performance.now();

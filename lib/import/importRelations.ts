@@ -15,6 +15,9 @@ import type { ProgressHandler } from "./parseFile";
 import { readSelection, type SelectedShard, type Selection } from "./readSelection";
 import { findMissingShardNumber, mayLackLastShard, mergeShards } from "./shards";
 
+/** Each yield costs a timer. Only a progress bar and Cancel need the thread during an import. */
+const SLICE_DURATION_MS = 24;
+
 const MIN_PARTIAL_RANGE_GAP_SECONDS = 180 * secondsInDay;
 
 export type ImportWarning = "empty_list" | "partial_date_range" | "skipped_entries";
@@ -97,7 +100,7 @@ async function readExport(
   files: readonly PickedFile[],
   { profileHandle, signal, onProgress = () => {} }: ImportOptions,
 ): Promise<ImportedExport> {
-  const slicer = createTimeSlicer(signal);
+  const slicer = createTimeSlicer(signal, SLICE_DURATION_MS);
   const selection = await readSelection(files, slicer, onProgress);
   const failure = validateSelection(selection, profileHandle);
   if (failure !== null) {
