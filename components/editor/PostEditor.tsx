@@ -13,6 +13,7 @@ import { goBack } from "@/components/ui/navigation";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { useShowToast } from "@/components/ui/Toast";
 import { useAction } from "@/components/ui/useAction";
+import { useCurrentTime } from "@/components/ui/useCurrentTime";
 import { useDiscardGuard } from "@/components/ui/useDiscardGuard";
 import { getErrorMessage } from "@/lib/errors/getErrorMessage";
 import { useFormatter } from "@/lib/i18n/FormatterContext";
@@ -25,7 +26,6 @@ import { PhotoField } from "./PhotoField";
 import { ProfileField } from "./ProfileField";
 import { SavedPostActions } from "./SavedPostActions";
 import { TimeField } from "./TimeField";
-import { useCurrentTime } from "./useCurrentTime";
 import { usePhotoSelection } from "./usePhotoSelection";
 import { type PostFormOptions, usePostForm } from "./usePostForm";
 
@@ -38,7 +38,7 @@ export function PostEditor({ title, ...options }: PostFormOptions & { title: str
   const { formatWeekdayDate, formatTime } = useFormatter();
   const showToast = useShowToast();
   const leavePost = useLeavePost();
-  const now = useCurrentTime();
+  const now = useCurrentTime("minute");
   const form = usePostForm(options, now);
   const { fields, changeFields, errors, scheduledAt } = form;
   const { post } = options;

@@ -5,11 +5,11 @@ import { View } from "react-native";
 import { ListsLoader } from "@/components/lists/ListsLoader";
 import { SnapshotBanners } from "@/components/lists/SnapshotBanners";
 import { ScreenBody } from "@/components/lists/SnapshotStates";
-import { useForegroundTime } from "@/components/lists/useForegroundTime";
 import { Card } from "@/components/ui/Card";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { useCurrentTime } from "@/components/ui/useCurrentTime";
 import type { Profile } from "@/lib/profiles/records";
 import { useOwnerData } from "@/lib/storage/ownerScope";
 
@@ -33,7 +33,7 @@ function InsightsSkeleton(): ReactNode {
 
 export function InsightsScreen({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
-  const now = useForegroundTime();
+  const now = useCurrentTime("day");
   const importCounts = useOwnerData((data) => data.importCounts).filter(
     (record) => record.profileId === profile.id,
   );

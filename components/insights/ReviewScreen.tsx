@@ -4,7 +4,6 @@ import { View } from "react-native";
 
 import { ListsLoader } from "@/components/lists/ListsLoader";
 import { SnapshotBanners } from "@/components/lists/SnapshotBanners";
-import { useForegroundTime } from "@/components/lists/useForegroundTime";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
@@ -13,6 +12,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useAction } from "@/components/ui/useAction";
+import { useCurrentTime } from "@/components/ui/useCurrentTime";
 import { useFormatter } from "@/lib/i18n/FormatterContext";
 import type { Profile } from "@/lib/profiles/records";
 import type { ProfileLists } from "@/lib/relations/profileLists";
@@ -48,7 +48,7 @@ function ReviewContent({
 }: ReviewContentProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const now = useForegroundTime();
+  const now = useCurrentTime("day");
   const rows = useMemo(
     () => selectUnreviewedRows(lists, { listName, hidesRecentFollows }, [...marks, ...steps], now),
     [lists, listName, hidesRecentFollows, marks, steps, now],

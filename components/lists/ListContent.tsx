@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { useCurrentTime } from "@/components/ui/useCurrentTime";
 import { useFormatter } from "@/lib/i18n/FormatterContext";
 import type { Profile } from "@/lib/profiles/records";
 import { type ListView, selectVisibleRows } from "@/lib/relations/listView";
@@ -15,7 +16,6 @@ import { ListSummary } from "./ListSummary";
 import { ListToolbar } from "./ListToolbar";
 import { PersonList } from "./PersonList";
 import { SnapshotBanners } from "./SnapshotBanners";
-import { useForegroundTime } from "./useForegroundTime";
 
 interface ListContentProps {
   profile: Profile;
@@ -35,7 +35,7 @@ export function ListContent({
 }: ListContentProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const now = useForegroundTime();
+  const now = useCurrentTime("day");
   const { keptHandles } = useListDecisions(profile.id, "nonFollowers");
   const visible = useMemo(
     () => selectVisibleRows(lists, view, keptHandles, now),

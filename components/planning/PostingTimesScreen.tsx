@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useCurrentTime } from "@/components/editor/useCurrentTime";
 import { useDayLabel } from "@/components/editor/useDayLabel";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -13,6 +12,7 @@ import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useAction } from "@/components/ui/useAction";
+import { useCurrentTime } from "@/components/ui/useCurrentTime";
 import { useFormatter } from "@/lib/i18n/FormatterContext";
 import { findPostingSchedule, listQuickChoices } from "@/lib/planning/postingSchedule";
 import { addPostingTime } from "@/lib/planning/scheduleCommands";
@@ -25,7 +25,7 @@ import { PostingTimeCard } from "./PostingTimeCard";
 function NextFreeTimes({ profileId }: { profileId: string }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const now = useCurrentTime();
+  const now = useCurrentTime("minute");
   const getDayLabel = useDayLabel(now);
   const plan = useProfilePlan(profileId);
   const freeTimes = plan.postingTimes.length === 0 ? [] : listQuickChoices(plan, now);
