@@ -23,8 +23,6 @@ import {
 } from "@/tests/support/renderApp";
 import { addTestProfile, fillDisk, readStoredData, type TestScope } from "@/tests/support/scope";
 
-const TIME_ERROR = "Pick a time at least 2 minutes from now.";
-
 async function openNewPost(path = "/editor") {
   const { scope } = await openEditorScope();
   const app = await renderSignedInApp(scope, path);
