@@ -19,6 +19,7 @@ const reuseExistingServer = process.env.PORT !== undefined;
 export default defineConfig({
   outputDir: "test-results/playwright",
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

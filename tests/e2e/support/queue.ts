@@ -17,6 +17,7 @@ export async function showAllProfiles(app: App) {
 export async function openDuePost(app: App) {
   await app.launchSignedIn("/queue", { hasRelations: false });
   await getPosts(app, "due").click();
+  await app.page.waitForURL("**/posts/*");
 }
 
 /** Delivers the reminders whose time has come, and resolves to all delivered ones. */
